@@ -1,0 +1,17 @@
+from datetime import date
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped
+
+from purlbook.database import Base
+from purlbook.models.columns import CurrentTimestamp, UserId, UuidPrimaryKey
+
+
+class Report(Base):
+    __tablename__ = "reports"
+    __table_args__ = (UniqueConstraint("user_id", "week_start"),)
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserId]
+    week_start: Mapped[date]
+    created_at: Mapped[CurrentTimestamp]

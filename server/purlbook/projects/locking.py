@@ -1,0 +1,40 @@
+"""Serialises the diary writes of one user."""
+
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.orm.interfaces import ORMOption
+
+from purlbook.clock import get_utc_now
+from purlbook.database import db
+from purlbook.errors import NotFoundError
+from purlbook.models import Project, User
+
+
+def lock_diary(owner: User) -> None:
+    """Set `diary_updated_at`, which locks the row of `owner` until the transaction ends.
+
+    The lock makes concurrent requests with one client_id create one record.
+    """
+    db.session.execute(
+        update(User).where(User.id == owner.id).values(diary_updated_at=get_utc_now())
+    )
+
+
+def lock_owned_project(owner: User, project_id: UUID, *load_options: ORMOption) -> Project:
+    lock_diary(owner)
+    project = db.session.scalar(
+        select(Project)
+        .where(Project.id == project_id, Project.owner_id == owner.id)
+        .options(*load_options)
+        .execution_options(populate_existing=True)
+    )
+    if project is None:
+        raise NotFoundError("project", project_id)
+    return project
+
+
+def commit_revision(project: Project) -> None:
+    project.revision += 1
+    project.updated_at = get_utc_now()
+    db.session.commit()

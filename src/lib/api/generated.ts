@@ -1,0 +1,485 @@
+import { baseApi as api } from "./baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/code`,
+        method: "POST",
+        body: queryArg.codeRequest,
+      }),
+    }),
+    deleteSession: build.mutation<
+      DeleteSessionApiResponse,
+      DeleteSessionApiArg
+    >({
+      query: () => ({ url: `/auth/session`, method: "DELETE" }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: "POST",
+        body: queryArg.verifyRequest,
+      }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateProfile: build.mutation<
+      UpdateProfileApiResponse,
+      UpdateProfileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.userUpdateRequest,
+      }),
+    }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos`,
+        method: "POST",
+        body: queryArg.photoUploadRequest,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos/${queryArg.photoId}`,
+        params: {
+          width: queryArg.width,
+        },
+      }),
+    }),
+    createProject: build.mutation<
+      CreateProjectApiResponse,
+      CreateProjectApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects`,
+        method: "POST",
+        body: queryArg.projectCreateRequest,
+      }),
+    }),
+    listOwnProjects: build.query<
+      ListOwnProjectsApiResponse,
+      ListOwnProjectsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects`,
+        params: {
+          cursor: queryArg.cursor,
+          mine: queryArg.mine,
+        },
+      }),
+    }),
+    deleteProject: build.mutation<
+      DeleteProjectApiResponse,
+      DeleteProjectApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}`,
+        method: "DELETE",
+      }),
+    }),
+    getProject: build.query<GetProjectApiResponse, GetProjectApiArg>({
+      query: (queryArg) => ({ url: `/projects/${queryArg.projectId}` }),
+    }),
+    updateProject: build.mutation<
+      UpdateProjectApiResponse,
+      UpdateProjectApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}`,
+        method: "PATCH",
+        body: queryArg.projectUpdateRequest,
+      }),
+    }),
+    restartProject: build.mutation<
+      RestartProjectApiResponse,
+      RestartProjectApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/restart`,
+        method: "POST",
+      }),
+    }),
+    createStep: build.mutation<CreateStepApiResponse, CreateStepApiArg>({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/steps`,
+        method: "POST",
+        body: queryArg.stepCreateRequest,
+      }),
+    }),
+    listSteps: build.query<ListStepsApiResponse, ListStepsApiArg>({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/steps`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    deleteStep: build.mutation<DeleteStepApiResponse, DeleteStepApiArg>({
+      query: (queryArg) => ({
+        url: `/steps/${queryArg.stepId}`,
+        method: "DELETE",
+      }),
+    }),
+    updateStep: build.mutation<UpdateStepApiResponse, UpdateStepApiArg>({
+      query: (queryArg) => ({
+        url: `/steps/${queryArg.stepId}`,
+        method: "PATCH",
+        body: queryArg.stepUpdateRequest,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type SendCodeApiResponse = unknown;
+export type SendCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type VerifyCodeApiResponse = /** status 200 OK */ SessionResponse;
+export type VerifyCodeApiArg = {
+  verifyRequest: VerifyRequest;
+};
+export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
+export type GetHealthApiArg = void;
+export type GetProfileApiResponse = /** status 200 OK */ CurrentUser;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 OK */ CurrentUser;
+export type UpdateProfileApiArg = {
+  userUpdateRequest: UserUpdateRequest;
+};
+export type UploadPhotoApiResponse = /** status 201 Created */ PhotoResponse;
+export type UploadPhotoApiArg = {
+  photoUploadRequest: PhotoUploadRequest;
+};
+export type GetPhotoApiResponse = /** status 200 OK */ Blob;
+export type GetPhotoApiArg = {
+  photoId: string;
+  width?: PhotoWidth | null;
+};
+export type CreateProjectApiResponse =
+  /** status 201 Created */ ProjectResponse;
+export type CreateProjectApiArg = {
+  projectCreateRequest: ProjectCreateRequest;
+};
+export type ListOwnProjectsApiResponse = /** status 200 OK */ ProjectPage;
+export type ListOwnProjectsApiArg = {
+  cursor?: string | null;
+  mine: "1";
+};
+export type DeleteProjectApiResponse = unknown;
+export type DeleteProjectApiArg = {
+  projectId: string;
+};
+export type GetProjectApiResponse = /** status 200 OK */ ProjectResponse;
+export type GetProjectApiArg = {
+  projectId: string;
+};
+export type UpdateProjectApiResponse = /** status 200 OK */ ProjectResponse;
+export type UpdateProjectApiArg = {
+  projectId: string;
+  projectUpdateRequest: ProjectUpdateRequest;
+};
+export type RestartProjectApiResponse = /** status 200 OK */ ProjectResponse;
+export type RestartProjectApiArg = {
+  projectId: string;
+};
+export type CreateStepApiResponse = /** status 201 Created */ StepWriteResponse;
+export type CreateStepApiArg = {
+  projectId: string;
+  stepCreateRequest: StepCreateRequest;
+};
+export type ListStepsApiResponse = /** status 200 OK */ StepPage;
+export type ListStepsApiArg = {
+  projectId: string;
+  cursor?: string | null;
+};
+export type DeleteStepApiResponse = /** status 200 OK */ StepDeleteResponse;
+export type DeleteStepApiArg = {
+  stepId: string;
+};
+export type UpdateStepApiResponse = /** status 200 OK */ StepWriteResponse;
+export type UpdateStepApiArg = {
+  stepId: string;
+  stepUpdateRequest: StepUpdateRequest;
+};
+export type ErrorDetail = {
+  code: string;
+  message: string;
+  fields: {
+    [key: string]: string;
+  };
+};
+export type ErrorResponse = {
+  error: ErrorDetail;
+};
+export type Language = "en" | "ko";
+export type CodeRequest = {
+  email: string;
+  locale?: Language;
+};
+export type Role = "knitter" | "editor";
+export type CurrentUser = {
+  id: string;
+  nickname: string | null;
+  avatarPhotoId: string | null;
+  email: string;
+  role: Role;
+  notifyReports: boolean;
+  locale: Language;
+  timeZone: string;
+  createdAt: string;
+};
+export type SessionResponse = {
+  token: string;
+  user: CurrentUser;
+};
+export type VerifyRequest = {
+  email: string;
+  locale?: Language;
+  code: string;
+  timeZone?: string | null;
+};
+export type HealthResponse = {
+  status: "ok";
+};
+export type UserUpdateRequest = {
+  nickname?: string;
+  avatarPhotoId?: string | null;
+  notifyReports?: boolean;
+  pushToken?: string | null;
+  locale?: Language;
+  timeZone?: string;
+};
+export type PhotoResponse = {
+  id: string;
+  status: "ready";
+  width: number;
+  height: number;
+};
+export type PhotoUploadRequest = {
+  clientId?: string;
+  file: Blob;
+};
+export type PhotoWidth = 320 | 720 | 1440;
+export type UserSummary = {
+  id: string;
+  nickname: string | null;
+  avatarPhotoId: string | null;
+};
+export type ProjectStatus = "planned" | "in_progress" | "finished" | "frogged";
+export type ColorFamily =
+  | "red"
+  | "orange"
+  | "yellow"
+  | "green"
+  | "blue"
+  | "purple"
+  | "pink"
+  | "brown"
+  | "grey"
+  | "black"
+  | "white"
+  | "multi";
+export type YarnWeight =
+  | "lace"
+  | "fingering"
+  | "sport"
+  | "dk"
+  | "worsted"
+  | "aran"
+  | "bulky"
+  | "super_bulky";
+export type YarnResponse = {
+  brand: string;
+  line: string | null;
+  colorName: string | null;
+  colorHex: string | null;
+  colorFamily: ColorFamily;
+  weight: YarnWeight;
+  skeins: number | null;
+  dyeLot: string | null;
+};
+export type NeedleType = "straight" | "circular" | "dpn" | "crochet";
+export type NeedleResponse = {
+  sizeMm: number;
+  type: NeedleType;
+};
+export type ProgressMode = "percent" | "rows";
+export type Visibility = "private" | "public";
+export type FlagReason = "spam" | "inappropriate" | "copyright" | "other";
+export type ProjectResponse = {
+  id: string;
+  owner: UserSummary;
+  title: string;
+  status: ProjectStatus;
+  progressPercent: number;
+  patternName: string | null;
+  patternDesigner: string | null;
+  yarns: YarnResponse[];
+  likeCount: number;
+  isLiked: boolean;
+  lastStepAt: string;
+  ownerId: string;
+  startDate: string | null;
+  endDate: string | null;
+  /** The cover that the owner chose. */
+  coverPhotoId: string | null;
+  /** The cover when coverPhotoId is null. */
+  newestPhotoId: string | null;
+  patternSource: string | null;
+  /** Null unless the caller is the owner. */
+  patternPhotoId: string | null;
+  garmentSize: string | null;
+  gauge: string | null;
+  needles: NeedleResponse[];
+  progressMode: ProgressMode;
+  rowsDone: number;
+  rowsTotal: number | null;
+  restartCount: number;
+  stepCount: number;
+  visibility: Visibility;
+  hidden: boolean;
+  hiddenReasons: FlagReason[];
+  /** Null unless the caller is the owner. */
+  notes: string | null;
+  /** Incremented by each write to the project or its steps. */
+  revision: number;
+  createdAt: string;
+  updatedAt: string;
+};
+export type YarnInput = {
+  brand: string;
+  line?: string | null;
+  colorName?: string | null;
+  colorHex?: string | null;
+  colorFamily: ColorFamily;
+  weight: YarnWeight;
+  skeins?: number | null;
+  dyeLot?: string | null;
+};
+export type NeedleInput = {
+  sizeMm: number;
+  type: NeedleType;
+};
+export type ProjectCreateRequest = {
+  title: string;
+  status?: ProjectStatus;
+  startDate?: string | null;
+  endDate?: string | null;
+  coverPhotoId?: string | null;
+  patternName?: string | null;
+  patternDesigner?: string | null;
+  patternSource?: string | null;
+  patternPhotoId?: string | null;
+  garmentSize?: string | null;
+  gauge?: string | null;
+  yarns?: YarnInput[];
+  needles?: NeedleInput[];
+  progressMode?: ProgressMode;
+  progressPercent?: number;
+  rowsDone?: number;
+  rowsTotal?: number | null;
+  visibility?: Visibility;
+  notes?: string | null;
+  clientId: string;
+};
+export type ProjectPage = {
+  items: ProjectResponse[];
+  nextCursor: string | null;
+};
+export type ProjectUpdateRequest = {
+  title?: string;
+  status?: ProjectStatus;
+  startDate?: string | null;
+  endDate?: string | null;
+  coverPhotoId?: string | null;
+  patternName?: string | null;
+  patternDesigner?: string | null;
+  patternSource?: string | null;
+  patternPhotoId?: string | null;
+  garmentSize?: string | null;
+  gauge?: string | null;
+  yarns?: YarnInput[];
+  needles?: NeedleInput[];
+  progressMode?: ProgressMode;
+  progressPercent?: number;
+  rowsDone?: number;
+  rowsTotal?: number | null;
+  visibility?: Visibility;
+  notes?: string | null;
+};
+export type StepWriteResponse = {
+  id: string;
+  projectId: string;
+  date: string;
+  note: string | null;
+  rowsAdded: number | null;
+  progressAfter: number | null;
+  photoIds: string[];
+  /** The project's restartCount when the step was logged. */
+  restartCount: number;
+  createdAt: string;
+  project: ProjectResponse;
+};
+export type StepCreateRequest = {
+  date?: string;
+  note?: string | null;
+  rowsAdded?: number | null;
+  photoIds?: string[];
+  clientId: string;
+  progressAfter?: number | null;
+  confirmLowerProgress?: boolean;
+};
+export type StepResponse = {
+  id: string;
+  projectId: string;
+  date: string;
+  note: string | null;
+  rowsAdded: number | null;
+  progressAfter: number | null;
+  photoIds: string[];
+  /** The project's restartCount when the step was logged. */
+  restartCount: number;
+  createdAt: string;
+};
+export type StepPage = {
+  items: StepResponse[];
+  nextCursor: string | null;
+};
+export type StepDeleteResponse = {
+  project: ProjectResponse;
+};
+export type StepUpdateRequest = {
+  date?: string;
+  note?: string | null;
+  rowsAdded?: number | null;
+  photoIds?: string[];
+};
+export const {
+  useSendCodeMutation,
+  useDeleteSessionMutation,
+  useVerifyCodeMutation,
+  useGetHealthQuery,
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
+  useCreateProjectMutation,
+  useListOwnProjectsQuery,
+  useDeleteProjectMutation,
+  useGetProjectQuery,
+  useUpdateProjectMutation,
+  useRestartProjectMutation,
+  useCreateStepMutation,
+  useListStepsQuery,
+  useDeleteStepMutation,
+  useUpdateStepMutation,
+} = injectedRtkApi;
