@@ -21,6 +21,47 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.verifyRequest,
       }),
     }),
+    listBlockedUsers: build.query<
+      ListBlockedUsersApiResponse,
+      ListBlockedUsersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/blocks`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/blocks/${queryArg.userId}`,
+        method: "PUT",
+      }),
+    }),
+    unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/blocks/${queryArg.userId}`,
+        method: "DELETE",
+      }),
+    }),
+    createFlag: build.mutation<CreateFlagApiResponse, CreateFlagApiArg>({
+      query: (queryArg) => ({
+        url: `/flags`,
+        method: "POST",
+        body: queryArg.flagCreateRequest,
+      }),
+    }),
+    listFlaggedProjects: build.query<
+      ListFlaggedProjectsApiResponse,
+      ListFlaggedProjectsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/flags`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -96,6 +137,27 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.projectUpdateRequest,
       }),
     }),
+    dismissFlags: build.mutation<DismissFlagsApiResponse, DismissFlagsApiArg>({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/flags`,
+        method: "DELETE",
+      }),
+    }),
+    hideProject: build.mutation<HideProjectApiResponse, HideProjectApiArg>({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/hidden`,
+        method: "PUT",
+      }),
+    }),
+    unhideProject: build.mutation<
+      UnhideProjectApiResponse,
+      UnhideProjectApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/hidden`,
+        method: "DELETE",
+      }),
+    }),
     restartProject: build.mutation<
       RestartProjectApiResponse,
       RestartProjectApiArg
@@ -115,6 +177,17 @@ const injectedRtkApi = api.injectEndpoints({
     listSteps: build.query<ListStepsApiResponse, ListStepsApiArg>({
       query: (queryArg) => ({
         url: `/projects/${queryArg.projectId}/steps`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listHiddenProjects: build.query<
+      ListHiddenProjectsApiResponse,
+      ListHiddenProjectsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects/hidden`,
         params: {
           cursor: queryArg.cursor,
         },
@@ -146,6 +219,27 @@ export type DeleteSessionApiArg = void;
 export type VerifyCodeApiResponse = /** status 200 OK */ SessionResponse;
 export type VerifyCodeApiArg = {
   verifyRequest: VerifyRequest;
+};
+export type ListBlockedUsersApiResponse = /** status 200 OK */ BlockedUserPage;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type CreateFlagApiResponse = /** status 201 Created */ FlagResponse;
+export type CreateFlagApiArg = {
+  flagCreateRequest: FlagCreateRequest;
+};
+export type ListFlaggedProjectsApiResponse =
+  /** status 200 OK */ FlaggedProjectPage;
+export type ListFlaggedProjectsApiArg = {
+  cursor?: string | null;
 };
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
@@ -187,6 +281,18 @@ export type UpdateProjectApiArg = {
   projectId: string;
   projectUpdateRequest: ProjectUpdateRequest;
 };
+export type DismissFlagsApiResponse = unknown;
+export type DismissFlagsApiArg = {
+  projectId: string;
+};
+export type HideProjectApiResponse = unknown;
+export type HideProjectApiArg = {
+  projectId: string;
+};
+export type UnhideProjectApiResponse = unknown;
+export type UnhideProjectApiArg = {
+  projectId: string;
+};
 export type RestartProjectApiResponse = /** status 200 OK */ ProjectResponse;
 export type RestartProjectApiArg = {
   projectId: string;
@@ -199,6 +305,11 @@ export type CreateStepApiArg = {
 export type ListStepsApiResponse = /** status 200 OK */ StepPage;
 export type ListStepsApiArg = {
   projectId: string;
+  cursor?: string | null;
+};
+export type ListHiddenProjectsApiResponse =
+  /** status 200 OK */ HiddenProjectPage;
+export type ListHiddenProjectsApiArg = {
   cursor?: string | null;
 };
 export type DeleteStepApiResponse = /** status 200 OK */ StepDeleteResponse;
@@ -247,32 +358,28 @@ export type VerifyRequest = {
   code: string;
   timeZone?: string | null;
 };
-export type HealthResponse = {
-  status: "ok";
-};
-export type UserUpdateRequest = {
-  nickname?: string;
-  avatarPhotoId?: string | null;
-  notifyReports?: boolean;
-  pushToken?: string | null;
-  locale?: Language;
-  timeZone?: string;
-};
-export type PhotoResponse = {
-  id: string;
-  status: "ready";
-  width: number;
-  height: number;
-};
-export type PhotoUploadRequest = {
-  clientId?: string;
-  file: Blob;
-};
-export type PhotoWidth = 320 | 720 | 1440;
 export type UserSummary = {
   id: string;
   nickname: string | null;
   avatarPhotoId: string | null;
+};
+export type BlockedUserPage = {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type FlagReason = "spam" | "inappropriate" | "copyright" | "other";
+export type FlagResponse = {
+  id: string;
+  projectId: string;
+  reporterId: string;
+  reason: FlagReason;
+  note: string | null;
+  createdAt: string;
+};
+export type FlagCreateRequest = {
+  projectId: string;
+  reason: FlagReason;
+  note?: string | null;
 };
 export type ProjectStatus = "planned" | "in_progress" | "finished" | "frogged";
 export type ColorFamily =
@@ -307,6 +414,63 @@ export type YarnResponse = {
   skeins: number | null;
   dyeLot: string | null;
 };
+export type ProjectCard = {
+  id: string;
+  owner: UserSummary;
+  title: string;
+  status: ProjectStatus;
+  progressPercent: number;
+  patternName: string | null;
+  patternDesigner: string | null;
+  yarns: YarnResponse[];
+  likeCount: number;
+  isLiked: boolean;
+  lastStepAt: string;
+  /** The cover, then the newest step photos. */
+  photoIds: string[];
+  latestNote: string | null;
+};
+export type FlagReasonSummary = {
+  reason: FlagReason;
+  flagCount: number;
+  /** The newest notes that reporters gave with this reason. */
+  notes: string[];
+};
+export type FlaggedProject = {
+  project: ProjectCard;
+  flagCount: number;
+  lastFlaggedAt: string;
+  /** The most frequent reason is first. */
+  reasons: FlagReasonSummary[];
+};
+export type FlaggedProjectPage = {
+  items: FlaggedProject[];
+  nextCursor: string | null;
+  /** The number of projects in the whole queue. */
+  totalCount: number;
+};
+export type HealthResponse = {
+  status: "ok";
+};
+export type UserUpdateRequest = {
+  nickname?: string;
+  avatarPhotoId?: string | null;
+  notifyReports?: boolean;
+  pushToken?: string | null;
+  locale?: Language;
+  timeZone?: string;
+};
+export type PhotoResponse = {
+  id: string;
+  status: "ready";
+  width: number;
+  height: number;
+};
+export type PhotoUploadRequest = {
+  clientId?: string;
+  file: Blob;
+};
+export type PhotoWidth = 320 | 720 | 1440;
 export type NeedleType = "straight" | "circular" | "dpn" | "crochet";
 export type NeedleResponse = {
   sizeMm: number;
@@ -314,7 +478,6 @@ export type NeedleResponse = {
 };
 export type ProgressMode = "percent" | "rows";
 export type Visibility = "private" | "public";
-export type FlagReason = "spam" | "inappropriate" | "copyright" | "other";
 export type ProjectResponse = {
   id: string;
   owner: UserSummary;
@@ -454,6 +617,17 @@ export type StepPage = {
   items: StepResponse[];
   nextCursor: string | null;
 };
+export type HiddenProject = {
+  id: string;
+  title: string;
+  ownerNickname: string | null;
+  reasons: FlagReason[];
+  hiddenAt: string;
+};
+export type HiddenProjectPage = {
+  items: HiddenProject[];
+  nextCursor: string | null;
+};
 export type StepDeleteResponse = {
   project: ProjectResponse;
 };
@@ -467,6 +641,11 @@ export const {
   useSendCodeMutation,
   useDeleteSessionMutation,
   useVerifyCodeMutation,
+  useListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useCreateFlagMutation,
+  useListFlaggedProjectsQuery,
   useGetHealthQuery,
   useGetProfileQuery,
   useUpdateProfileMutation,
@@ -477,9 +656,13 @@ export const {
   useDeleteProjectMutation,
   useGetProjectQuery,
   useUpdateProjectMutation,
+  useDismissFlagsMutation,
+  useHideProjectMutation,
+  useUnhideProjectMutation,
   useRestartProjectMutation,
   useCreateStepMutation,
   useListStepsQuery,
+  useListHiddenProjectsQuery,
   useDeleteStepMutation,
   useUpdateStepMutation,
 } = injectedRtkApi;

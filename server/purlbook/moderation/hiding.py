@@ -1,0 +1,72 @@
+"""Hides projects from everyone but their owners, and lists and restores them."""
+
+from uuid import UUID
+
+from sqlalchemy import select, tuple_
+
+from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.database import db
+from purlbook.errors import NotFoundError
+from purlbook.models import Project, User
+from purlbook.models.enums import FlagReason
+from purlbook.moderation.flags import resolve_open_flags
+from purlbook.moderation.schemas import HiddenProject, HiddenProjectPage
+from purlbook.projects.locking import commit_revision, lock_owned_project
+from purlbook.visibility import is_project_public
+
+HIDDEN_PAGE_SIZE = 20
+
+
+def lock_moderated_project(project_id: UUID) -> Project:
+    """Lock a public or hidden project as its owner's writes do, so that no revision is lost."""
+    owner = db.session.scalar(
+        select(User)
+        .join(Project, Project.owner_id == User.id)
+        .where(Project.id == project_id, is_project_public() | Project.hidden)
+    )
+    if owner is None:
+        raise NotFoundError("project", project_id)
+    return lock_owned_project(owner, project_id)
+
+
+def hide_project(project_id: UUID) -> None:
+    """Hide a project for the reasons of its open flags. A repeated call changes nothing."""
+    project = lock_moderated_project(project_id)
+    if project.hidden:
+        return
+
+    project.hidden = True
+    project.hidden_reasons = sorted(resolve_open_flags(project_id) or {FlagReason.OTHER})
+    commit_revision(project)
+
+
+def unhide_project(project_id: UUID) -> None:
+    project = lock_moderated_project(project_id)
+    project.hidden = False
+    project.hidden_reasons = []
+    commit_revision(project)
+
+
+def list_hidden_projects(cursor: str | None) -> HiddenProjectPage:
+    query = (
+        select(
+            Project.id,
+            Project.title,
+            Project.updated_at.label("hidden_at"),
+            Project.hidden_reasons.label("reasons"),
+            User.nickname.label("owner_nickname"),
+        )
+        .join(User, User.id == Project.owner_id)
+        .where(Project.hidden)
+        .order_by(Project.updated_at.desc(), Project.id.desc())
+        .limit(HIDDEN_PAGE_SIZE + 1)
+    )
+    if cursor:
+        sort_key = tuple_(Project.updated_at, Project.id)
+        query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
+
+    rows, next_cursor = split_page(
+        db.session.execute(query).all(), HIDDEN_PAGE_SIZE, lambda row: (row.hidden_at, row.id)
+    )
+    items = [HiddenProject.model_validate(row) for row in rows]
+    return HiddenProjectPage(items=items, next_cursor=next_cursor)
