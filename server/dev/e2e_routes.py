@@ -3,7 +3,7 @@
 from http import HTTPStatus
 
 from flask import Blueprint, current_app, request
-from sqlalchemy import select
+from sqlalchemy import select, true
 
 from dev.databases import delete_all_rows
 from dev.factories import create_user
@@ -12,6 +12,7 @@ from purlbook.auth.schemas import SessionResponse
 from purlbook.auth.service import create_session
 from purlbook.database import db
 from purlbook.models import User
+from purlbook.photos.attachments import delete_photos
 from purlbook.users.schemas import CurrentUser
 
 blueprint = Blueprint("e2e", __name__, url_prefix="/dev")
@@ -19,6 +20,7 @@ blueprint = Blueprint("e2e", __name__, url_prefix="/dev")
 
 @blueprint.post("/reset")
 def reset_database() -> tuple[str, int]:
+    delete_photos(true())
     delete_all_rows()
     return "", HTTPStatus.NO_CONTENT
 

@@ -12,6 +12,8 @@ CHARACTER_REPLACEMENTS = str.maketrans(
 )
 
 GENERIC_BRAND_SUFFIX = re.compile(r"(yarns?|garn)$")
+# NFKD expands some characters 18-fold, and an index entry holds at most 2,700 bytes.
+MAX_BRAND_KEY_LENGTH = 200
 
 
 def normalize_search_text(text: str) -> str:
@@ -31,4 +33,5 @@ def build_brand_key(brand: str) -> str:
     key = "".join(
         character for character in normalized if unicodedata.category(character)[0] in "LMN"
     )
-    return GENERIC_BRAND_SUFFIX.sub("", key) or key or normalize_search_text(brand)
+    key = GENERIC_BRAND_SUFFIX.sub("", key) or key or normalize_search_text(brand)
+    return key[:MAX_BRAND_KEY_LENGTH]

@@ -123,6 +123,7 @@ def upgrade() -> None:
         sa.Column("visibility", sa.String(24), nullable=False),
         sa.Column("hidden", sa.Boolean(), nullable=False),
         sa.Column("hidden_reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("like_count", sa.Integer(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("last_step_at", sa.DateTime(timezone=True), nullable=False),

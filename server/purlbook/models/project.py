@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
@@ -61,6 +61,7 @@ class Project(Base):
     hidden: Mapped[bool] = mapped_column(default=False)
     # The FlagReason values for which an editor hid the project.
     hidden_reasons: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    hidden_at: Mapped[datetime | None]
     like_count: Mapped[int] = mapped_column(default=0)
 
     # Incremented by each write to the project or its steps; a device compares it with its cache.
