@@ -1,0 +1,71 @@
+"""Likes. Both writes are idempotent and keep `like_count` equal to the number of rows."""
+
+from uuid import UUID
+
+from sqlalchemy import select, tuple_
+
+from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.database import db
+from purlbook.errors import ForbiddenError, NotFoundError
+from purlbook.likes.schemas import LikeState
+from purlbook.models import Like, Project, User
+from purlbook.projects.queries import load_project_cards
+from purlbook.projects.schemas import ProjectCardPage
+from purlbook.visibility import is_project_listed_for
+
+LIKED_PAGE_SIZE = 20
+
+
+def lock_listed_project(user: User, project_id: UUID) -> Project:
+    """Lock `user`, then the project: the order in which account and project deletion lock them."""
+    db.session.execute(
+        select(User.id).where(User.id == user.id).with_for_update(read=True, key_share=True)
+    )
+    project = db.session.scalar(
+        select(Project)
+        .where(Project.id == project_id, is_project_listed_for(user))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if project is None:
+        raise NotFoundError("project", project_id)
+    return project
+
+
+def like_project(user: User, project_id: UUID) -> LikeState:
+    project = lock_listed_project(user, project_id)
+    if project.owner_id == user.id:
+        raise ForbiddenError("own_project_like", f"project {project_id} belongs to the caller")
+
+    if db.session.get(Like, (user.id, project_id)) is None:
+        db.session.add(Like(user_id=user.id, project_id=project_id))
+        project.like_count += 1
+    db.session.commit()
+    return LikeState(is_liked=True, like_count=project.like_count)
+
+
+def unlike_project(user: User, project_id: UUID) -> LikeState:
+    project = lock_listed_project(user, project_id)
+
+    if like := db.session.get(Like, (user.id, project_id)):
+        db.session.delete(like)
+        project.like_count -= 1
+    db.session.commit()
+    return LikeState(is_liked=False, like_count=project.like_count)
+
+
+def list_liked_projects(user: User, cursor: str | None) -> ProjectCardPage:
+    query = (
+        select(Like.created_at, Like.project_id)
+        .join(Project)
+        .where(Like.user_id == user.id, is_project_listed_for(user))
+        .order_by(Like.created_at.desc(), Like.project_id.desc())
+        .limit(LIKED_PAGE_SIZE + 1)
+    )
+    if cursor:
+        sort_key = tuple_(Like.created_at, Like.project_id)
+        query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
+
+    likes, next_cursor = split_page(db.session.execute(query).all(), LIKED_PAGE_SIZE, tuple)
+    cards = load_project_cards(user, [like.project_id for like in likes])
+    return ProjectCardPage(items=cards, next_cursor=next_cursor)
