@@ -78,6 +78,17 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.userUpdateRequest,
       }),
     }),
+    listLikedProjects: build.query<
+      ListLikedProjectsApiResponse,
+      ListLikedProjectsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/likes`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/photos`,
@@ -155,6 +166,21 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/projects/${queryArg.projectId}/hidden`,
+        method: "DELETE",
+      }),
+    }),
+    likeProject: build.mutation<LikeProjectApiResponse, LikeProjectApiArg>({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/like`,
+        method: "POST",
+      }),
+    }),
+    unlikeProject: build.mutation<
+      UnlikeProjectApiResponse,
+      UnlikeProjectApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/projects/${queryArg.projectId}/like`,
         method: "DELETE",
       }),
     }),
@@ -249,6 +275,10 @@ export type UpdateProfileApiResponse = /** status 200 OK */ CurrentUser;
 export type UpdateProfileApiArg = {
   userUpdateRequest: UserUpdateRequest;
 };
+export type ListLikedProjectsApiResponse = /** status 200 OK */ ProjectCardPage;
+export type ListLikedProjectsApiArg = {
+  cursor?: string | null;
+};
 export type UploadPhotoApiResponse = /** status 201 Created */ PhotoResponse;
 export type UploadPhotoApiArg = {
   photoUploadRequest: PhotoUploadRequest;
@@ -291,6 +321,14 @@ export type HideProjectApiArg = {
 };
 export type UnhideProjectApiResponse = unknown;
 export type UnhideProjectApiArg = {
+  projectId: string;
+};
+export type LikeProjectApiResponse = /** status 200 OK */ LikeState;
+export type LikeProjectApiArg = {
+  projectId: string;
+};
+export type UnlikeProjectApiResponse = /** status 200 OK */ LikeState;
+export type UnlikeProjectApiArg = {
   projectId: string;
 };
 export type RestartProjectApiResponse = /** status 200 OK */ ProjectResponse;
@@ -460,6 +498,10 @@ export type UserUpdateRequest = {
   locale?: Language;
   timeZone?: string;
 };
+export type ProjectCardPage = {
+  items: ProjectCard[];
+  nextCursor: string | null;
+};
 export type PhotoResponse = {
   id: string;
   status: "ready";
@@ -579,6 +621,10 @@ export type ProjectUpdateRequest = {
   visibility?: Visibility;
   notes?: string | null;
 };
+export type LikeState = {
+  isLiked: boolean;
+  likeCount: number;
+};
 export type StepWriteResponse = {
   id: string;
   projectId: string;
@@ -649,6 +695,7 @@ export const {
   useGetHealthQuery,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useListLikedProjectsQuery,
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useCreateProjectMutation,
@@ -659,6 +706,8 @@ export const {
   useDismissFlagsMutation,
   useHideProjectMutation,
   useUnhideProjectMutation,
+  useLikeProjectMutation,
+  useUnlikeProjectMutation,
   useRestartProjectMutation,
   useCreateStepMutation,
   useListStepsQuery,
