@@ -1,6 +1,48 @@
 import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    createArticle: build.mutation<
+      CreateArticleApiResponse,
+      CreateArticleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/articles`,
+        method: "POST",
+        body: queryArg.articleCreateRequest,
+      }),
+    }),
+    listArticles: build.query<ListArticlesApiResponse, ListArticlesApiArg>({
+      query: (queryArg) => ({
+        url: `/articles`,
+        params: {
+          cursor: queryArg.cursor,
+          kind: queryArg.kind,
+          q: queryArg.q,
+        },
+      }),
+    }),
+    deleteArticle: build.mutation<
+      DeleteArticleApiResponse,
+      DeleteArticleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/articles/${queryArg.articleId}`,
+        method: "DELETE",
+      }),
+    }),
+    getArticle: build.query<GetArticleApiResponse, GetArticleApiArg>({
+      query: (queryArg) => ({ url: `/articles/${queryArg.articleId}` }),
+    }),
+    updateArticle: build.mutation<
+      UpdateArticleApiResponse,
+      UpdateArticleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/articles/${queryArg.articleId}`,
+        method: "PATCH",
+        body: queryArg.articleUpdateRequest,
+      }),
+    }),
     sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
@@ -42,6 +84,17 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/blocks/${queryArg.userId}`,
         method: "DELETE",
+      }),
+    }),
+    listEditorArticles: build.query<
+      ListEditorArticlesApiResponse,
+      ListEditorArticlesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/editor/articles`,
+        params: {
+          cursor: queryArg.cursor,
+        },
       }),
     }),
     createFlag: build.mutation<CreateFlagApiResponse, CreateFlagApiArg>({
@@ -236,6 +289,30 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type CreateArticleApiResponse =
+  /** status 201 Created */ ArticleResponse;
+export type CreateArticleApiArg = {
+  articleCreateRequest: ArticleCreateRequest;
+};
+export type ListArticlesApiResponse = /** status 200 OK */ ArticlePage;
+export type ListArticlesApiArg = {
+  cursor?: string | null;
+  kind?: ArticleKind | null;
+  q?: string;
+};
+export type DeleteArticleApiResponse = unknown;
+export type DeleteArticleApiArg = {
+  articleId: string;
+};
+export type GetArticleApiResponse = /** status 200 OK */ ArticleResponse;
+export type GetArticleApiArg = {
+  articleId: string;
+};
+export type UpdateArticleApiResponse = /** status 200 OK */ ArticleResponse;
+export type UpdateArticleApiArg = {
+  articleId: string;
+  articleUpdateRequest: ArticleUpdateRequest;
+};
 export type SendCodeApiResponse = unknown;
 export type SendCodeApiArg = {
   codeRequest: CodeRequest;
@@ -257,6 +334,10 @@ export type BlockUserApiArg = {
 export type UnblockUserApiResponse = unknown;
 export type UnblockUserApiArg = {
   userId: string;
+};
+export type ListEditorArticlesApiResponse = /** status 200 OK */ ArticlePage;
+export type ListEditorArticlesApiArg = {
+  cursor?: string | null;
 };
 export type CreateFlagApiResponse = /** status 201 Created */ FlagResponse;
 export type CreateFlagApiArg = {
@@ -359,6 +440,103 @@ export type UpdateStepApiArg = {
   stepId: string;
   stepUpdateRequest: StepUpdateRequest;
 };
+export type ArticleKind = "interview" | "pattern_intro";
+export type UserSummary = {
+  id: string;
+  nickname: string | null;
+  avatarPhotoId: string | null;
+};
+export type HeadingBlock = {
+  type: "heading";
+  text: string;
+};
+export type ImageBlock = {
+  type: "image";
+  photoId: string;
+  width: number;
+  height: number;
+  caption: string;
+  altText: string;
+};
+export type ListBlock = {
+  type: "list";
+  isOrdered: boolean;
+  items: string[];
+};
+export type TextSpan = {
+  text: string;
+  isBold: boolean;
+  isItalic: boolean;
+  url: string | null;
+};
+export type ParagraphBlock = {
+  type: "paragraph";
+  spans: TextSpan[];
+};
+export type YarnWeight =
+  | "lace"
+  | "fingering"
+  | "sport"
+  | "dk"
+  | "worsted"
+  | "aran"
+  | "bulky"
+  | "super_bulky";
+export type PatternFactsBlock = {
+  type: "pattern_facts";
+  yarnWeight: YarnWeight | null;
+  needles: string;
+  gauge: string;
+  sizes: string;
+};
+export type QuestionAnswerBlock = {
+  type: "question_answer";
+  question: string;
+  answer: TextSpan[];
+};
+export type QuoteBlock = {
+  type: "quote";
+  text: string;
+  attribution: string;
+};
+export type ArticleResponse = {
+  id: string;
+  title: string;
+  kind: ArticleKind;
+  coverPhotoId: string | null;
+  readingMinutes: number;
+  published: boolean;
+  /** The time of the first publication. */
+  publishedAt: string | null;
+  updatedAt: string;
+  /** Null once the author's account is deleted. */
+  author: UserSummary | null;
+  bodyJson: (
+    | ({
+        type: "heading";
+      } & HeadingBlock)
+    | ({
+        type: "image";
+      } & ImageBlock)
+    | ({
+        type: "list";
+      } & ListBlock)
+    | ({
+        type: "paragraph";
+      } & ParagraphBlock)
+    | ({
+        type: "pattern_facts";
+      } & PatternFactsBlock)
+    | ({
+        type: "question_answer";
+      } & QuestionAnswerBlock)
+    | ({
+        type: "quote";
+      } & QuoteBlock)
+  )[];
+  relatedPattern: string | null;
+  revision: number;
+};
 export type ErrorDetail = {
   code: string;
   message: string;
@@ -368,6 +546,84 @@ export type ErrorDetail = {
 };
 export type ErrorResponse = {
   error: ErrorDetail;
+};
+export type ArticleCreateRequest = {
+  title?: string;
+  kind: ArticleKind;
+  coverPhotoId?: string | null;
+  bodyJson?: (
+    | ({
+        type: "heading";
+      } & HeadingBlock)
+    | ({
+        type: "image";
+      } & ImageBlock)
+    | ({
+        type: "list";
+      } & ListBlock)
+    | ({
+        type: "paragraph";
+      } & ParagraphBlock)
+    | ({
+        type: "pattern_facts";
+      } & PatternFactsBlock)
+    | ({
+        type: "question_answer";
+      } & QuestionAnswerBlock)
+    | ({
+        type: "quote";
+      } & QuoteBlock)
+  )[];
+  relatedPattern?: string | null;
+  published?: boolean;
+  clientId: string;
+};
+export type ArticleSummary = {
+  id: string;
+  title: string;
+  kind: ArticleKind;
+  coverPhotoId: string | null;
+  readingMinutes: number;
+  published: boolean;
+  /** The time of the first publication. */
+  publishedAt: string | null;
+  updatedAt: string;
+};
+export type ArticlePage = {
+  items: ArticleSummary[];
+  nextCursor: string | null;
+};
+export type ArticleUpdateRequest = {
+  title?: string;
+  kind?: ArticleKind;
+  coverPhotoId?: string | null;
+  bodyJson?: (
+    | ({
+        type: "heading";
+      } & HeadingBlock)
+    | ({
+        type: "image";
+      } & ImageBlock)
+    | ({
+        type: "list";
+      } & ListBlock)
+    | ({
+        type: "paragraph";
+      } & ParagraphBlock)
+    | ({
+        type: "pattern_facts";
+      } & PatternFactsBlock)
+    | ({
+        type: "question_answer";
+      } & QuestionAnswerBlock)
+    | ({
+        type: "quote";
+      } & QuoteBlock)
+  )[];
+  relatedPattern?: string | null;
+  published?: boolean;
+  /** The revision that the caller edited. */
+  expectedRevision: number;
 };
 export type Language = "en" | "ko";
 export type CodeRequest = {
@@ -395,11 +651,6 @@ export type VerifyRequest = {
   locale?: Language;
   code: string;
   timeZone?: string | null;
-};
-export type UserSummary = {
-  id: string;
-  nickname: string | null;
-  avatarPhotoId: string | null;
 };
 export type BlockedUserPage = {
   items: UserSummary[];
@@ -433,15 +684,6 @@ export type ColorFamily =
   | "black"
   | "white"
   | "multi";
-export type YarnWeight =
-  | "lace"
-  | "fingering"
-  | "sport"
-  | "dk"
-  | "worsted"
-  | "aran"
-  | "bulky"
-  | "super_bulky";
 export type YarnResponse = {
   brand: string;
   line: string | null;
@@ -684,12 +926,18 @@ export type StepUpdateRequest = {
   photoIds?: string[];
 };
 export const {
+  useCreateArticleMutation,
+  useListArticlesQuery,
+  useDeleteArticleMutation,
+  useGetArticleQuery,
+  useUpdateArticleMutation,
   useSendCodeMutation,
   useDeleteSessionMutation,
   useVerifyCodeMutation,
   useListBlockedUsersQuery,
   useBlockUserMutation,
   useUnblockUserMutation,
+  useListEditorArticlesQuery,
   useCreateFlagMutation,
   useListFlaggedProjectsQuery,
   useGetHealthQuery,
