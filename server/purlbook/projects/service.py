@@ -15,6 +15,7 @@ from purlbook.projects.locking import commit_revision, lock_diary, lock_owned_pr
 from purlbook.projects.progress import apply_field_changes, apply_restart
 from purlbook.projects.schemas import ProjectCreateRequest, ProjectUpdateRequest
 from purlbook.projects.search_columns import update_search_columns
+from purlbook.projects.search_terms import add_search_terms
 from purlbook.search_text import build_brand_key
 
 
@@ -61,6 +62,7 @@ def write_project_fields(owner: User, project: Project, body: ProjectUpdateReque
         replace_attached_photos(
             owner, Photo.pattern_project_id, project.id, photo_ids, "patternPhotoId"
         )
+    add_search_terms(project)
 
 
 def create_project(owner: User, body: ProjectCreateRequest) -> Project:
