@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from dev.factories import create_user
+from dev.seed.articles import seed_articles
 from dev.seed.community import seed_community_projects, seed_knitters
 from dev.seed.diary import seed_diary
 from dev.seed.logins import EDITOR_LOGIN, EMPTY_LOGIN, KNITTER_LOGIN
@@ -18,9 +19,10 @@ def seed_database() -> None:
         email=KNITTER_LOGIN.email,
         created_at=get_utc_now() - KNITTER_ACCOUNT_AGE,
     )
-    create_user(EDITOR_LOGIN.nickname, email=EDITOR_LOGIN.email, role="editor")
+    editor = create_user(EDITOR_LOGIN.nickname, email=EDITOR_LOGIN.email, role="editor")
     create_user(EMPTY_LOGIN.nickname, email=EMPTY_LOGIN.email)
 
     knitters = seed_knitters()
     seed_diary(login_user, knitters)
     seed_community_projects(knitters, login_user)
+    seed_articles(editor)

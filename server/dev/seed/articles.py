@@ -1,8 +1,6 @@
-"""Sample articles about invented studios and patterns, one TOML file each."""
+"""Sample articles about invented studios and patterns, from `data/articles/`."""
 
-import tomllib
 from datetime import timedelta
-from pathlib import Path
 from typing import Any
 
 from dev.article_factories import (
@@ -13,16 +11,11 @@ from dev.article_factories import (
     build_span,
     create_published_article,
 )
-from dev.factories import create_photo, save_record
+from dev.factories import save_record
+from dev.seed.data_files import DATA_DIRECTORY, read_toml
+from dev.seed.sample_photos import add_sample_photo
 from purlbook.clock import get_utc_now
-from purlbook.models import Photo, User
-
-ARTICLE_DIRECTORY = Path(__file__).parent
-PHOTO_DIRECTORY = ARTICLE_DIRECTORY.parent / "photos"
-
-
-def upload_sample_photo(editor: User, file_name: str) -> Photo:
-    return create_photo(editor, (PHOTO_DIRECTORY / file_name).read_bytes())
+from purlbook.models import User
 
 
 def parse_spans(parts: list[str | dict[str, Any]]) -> list[JsonObject]:
@@ -37,21 +30,21 @@ def create_article_block(editor: User, table: dict[str, Any]) -> JsonObject:
         case "question_answer":
             return build_question_answer(table["question"], *parse_spans(table["answer"]))
         case "image":
-            photo = upload_sample_photo(editor, table["file"])
+            photo = add_sample_photo(editor.id, table["photo"])
             return build_image(photo, table["caption"], table["altText"])
         case _:
             return table
 
 
 def seed_articles(editor: User) -> None:
-    for path in sorted(ARTICLE_DIRECTORY.glob("*.toml")):
-        source = tomllib.loads(path.read_text(encoding="utf-8"))
+    for path in sorted(DATA_DIRECTORY.glob("articles/*.toml")):
+        source = read_toml(f"articles/{path.name}")
         article = create_published_article(
             editor,
             title=source["title"],
             kind=source["kind"],
             related_pattern=source["relatedPattern"],
-            cover_photo_id=upload_sample_photo(editor, source["coverFile"]).id,
+            cover_photo_id=add_sample_photo(editor.id, source["coverPhoto"]).id,
             body_json=[create_article_block(editor, table) for table in source["blocks"]],
         )
         timestamp = get_utc_now() - timedelta(days=source["ageInDays"])
