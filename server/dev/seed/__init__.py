@@ -8,6 +8,7 @@ from dev.seed.community import seed_community_projects, seed_knitters
 from dev.seed.diary import seed_diary
 from dev.seed.logins import EDITOR_LOGIN, EMPTY_LOGIN, KNITTER_LOGIN
 from purlbook.clock import get_utc_now
+from purlbook.feed.vocabulary import recount_search_terms
 
 # One week more than the oldest step in data/diary.toml.
 KNITTER_ACCOUNT_AGE = timedelta(weeks=44)
@@ -25,4 +26,5 @@ def seed_database() -> None:
     knitters = seed_knitters()
     seed_diary(login_user, knitters)
     seed_community_projects(knitters, login_user)
+    recount_search_terms()
     seed_articles(editor)
