@@ -11,6 +11,7 @@ from purlbook.clock import get_utc_now
 from purlbook.feed.vocabulary import recount_search_terms
 from purlbook.photos.cleanup import delete_orphaned_files, delete_stale_uploads
 from purlbook.rate_limits import delete_expired_rate_limit_events
+from purlbook.reports.job import generate_reports
 
 CRONTAB_BY_JOB: dict[Callable[[], object], str] = {
     delete_expired_codes: "5 * * * *",
@@ -18,6 +19,7 @@ CRONTAB_BY_JOB: dict[Callable[[], object], str] = {
     delete_orphaned_files: "40 3 * * *",
     delete_stale_uploads: "20 3 * * *",
     recount_search_terms: "35 * * * *",
+    generate_reports: "*/5 * * * *",
 }
 
 

@@ -1,19 +1,17 @@
 from datetime import date
 
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from purlbook.database import Base
 from purlbook.models.columns import CurrentTimestamp, UserId, UuidPrimaryKey
 
 
 class Notification(Base):
-    """A weekly-report notification that no device has acknowledged yet."""
+    """A user's latest weekly-report notification, until a device acknowledges it."""
 
     __tablename__ = "notifications"
-    __table_args__ = (UniqueConstraint("user_id", "week_start"),)
 
     id: Mapped[UuidPrimaryKey]
-    user_id: Mapped[UserId]
+    user_id: Mapped[UserId] = mapped_column(unique=True)
     week_start: Mapped[date]
     created_at: Mapped[CurrentTimestamp]
