@@ -9,6 +9,7 @@ from dev.seed.diary import seed_diary
 from dev.seed.logins import EDITOR_LOGIN, EMPTY_LOGIN, KNITTER_LOGIN
 from purlbook.clock import get_utc_now
 from purlbook.feed.vocabulary import recount_search_terms
+from purlbook.reports.job import generate_reports
 
 # One week more than the oldest step in data/diary.toml.
 KNITTER_ACCOUNT_AGE = timedelta(weeks=44)
@@ -28,3 +29,4 @@ def seed_database() -> None:
     seed_community_projects(knitters, login_user)
     recount_search_terms()
     seed_articles(editor)
+    generate_reports()

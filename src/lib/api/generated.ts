@@ -142,6 +142,21 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: () => ({ url: `/notifications` }),
+    }),
+    acknowledgeNotification: build.mutation<
+      AcknowledgeNotificationApiResponse,
+      AcknowledgeNotificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/${queryArg.notificationId}`,
+        method: "DELETE",
+      }),
+    }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/photos`,
@@ -272,6 +287,17 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+      query: (queryArg) => ({ url: `/reports/${queryArg.weekStart}` }),
+    }),
     deleteStep: build.mutation<DeleteStepApiResponse, DeleteStepApiArg>({
       query: (queryArg) => ({
         url: `/steps/${queryArg.stepId}`,
@@ -360,6 +386,13 @@ export type ListLikedProjectsApiResponse = /** status 200 OK */ ProjectCardPage;
 export type ListLikedProjectsApiArg = {
   cursor?: string | null;
 };
+export type ListNotificationsApiResponse =
+  /** status 200 OK */ NotificationPage;
+export type ListNotificationsApiArg = void;
+export type AcknowledgeNotificationApiResponse = unknown;
+export type AcknowledgeNotificationApiArg = {
+  notificationId: string;
+};
 export type UploadPhotoApiResponse = /** status 201 Created */ PhotoResponse;
 export type UploadPhotoApiArg = {
   photoUploadRequest: PhotoUploadRequest;
@@ -430,6 +463,14 @@ export type ListHiddenProjectsApiResponse =
   /** status 200 OK */ HiddenProjectPage;
 export type ListHiddenProjectsApiArg = {
   cursor?: string | null;
+};
+export type ListReportsApiResponse = /** status 200 OK */ ReportPage;
+export type ListReportsApiArg = {
+  cursor?: string | null;
+};
+export type GetReportApiResponse = /** status 200 OK */ ReportDetail;
+export type GetReportApiArg = {
+  weekStart: string;
 };
 export type DeleteStepApiResponse = /** status 200 OK */ StepDeleteResponse;
 export type DeleteStepApiArg = {
@@ -744,6 +785,15 @@ export type ProjectCardPage = {
   items: ProjectCard[];
   nextCursor: string | null;
 };
+export type NotificationResponse = {
+  id: string;
+  weekStart: string;
+  createdAt: string;
+};
+export type NotificationPage = {
+  items: NotificationResponse[];
+  nextCursor: string | null;
+};
 export type PhotoResponse = {
   id: string;
   status: "ready";
@@ -916,6 +966,59 @@ export type HiddenProjectPage = {
   items: HiddenProject[];
   nextCursor: string | null;
 };
+export type CharacterKey =
+  | "sleepy_sheep"
+  | "finisher_fox"
+  | "speedy_squirrel"
+  | "multitask_octopus"
+  | "steady_bear";
+export type ReportResponse = {
+  stepsLogged: number;
+  rowsKnitted: number;
+  projectsFinished: number;
+  id: string;
+  weekStart: string;
+  characterKey: CharacterKey;
+  /** Seven values, Monday first. */
+  rowsByDay: number[];
+  topColorFamily: ColorFamily | null;
+  createdAt: string;
+  /** One line in the user's current language. */
+  summary: string;
+};
+export type ReportPage = {
+  items: ReportResponse[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ReportTotals = {
+  stepsLogged: number;
+  rowsKnitted: number;
+  projectsFinished: number;
+};
+export type ReportPhoto = {
+  id: string;
+  projectTitle: string;
+  date: string;
+};
+export type ReportDetail = {
+  stepsLogged: number;
+  rowsKnitted: number;
+  projectsFinished: number;
+  id: string;
+  weekStart: string;
+  characterKey: CharacterKey;
+  /** Seven values, Monday first. */
+  rowsByDay: number[];
+  topColorFamily: ColorFamily | null;
+  createdAt: string;
+  /** One line in the user's current language. */
+  summary: string;
+  /** Null in a user's first report. */
+  previousWeek: ReportTotals | null;
+  /** Photos of the week's steps, newest first. */
+  photos: ReportPhoto[];
+};
 export type StepDeleteResponse = {
   project: ProjectResponse;
 };
@@ -944,6 +1047,8 @@ export const {
   useGetProfileQuery,
   useUpdateProfileMutation,
   useListLikedProjectsQuery,
+  useListNotificationsQuery,
+  useAcknowledgeNotificationMutation,
   useUploadPhotoMutation,
   useGetPhotoQuery,
   useCreateProjectMutation,
@@ -960,6 +1065,8 @@ export const {
   useCreateStepMutation,
   useListStepsQuery,
   useListHiddenProjectsQuery,
+  useListReportsQuery,
+  useGetReportQuery,
   useDeleteStepMutation,
   useUpdateStepMutation,
 } = injectedRtkApi;
