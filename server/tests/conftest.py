@@ -1,5 +1,6 @@
 import shutil
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from threading import Barrier
 
 import pytest
@@ -11,6 +12,8 @@ from dev.settings import build_settings
 from dev.stand_ins import FakeMailer, FakePushGateway
 from purlbook.app import create_app
 from purlbook.auth.service import create_session
+from purlbook.auth.smtp_mailer import SmtpMailer
+from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.dependencies import get_dependencies
 from purlbook.photos.storage import DiskPhotoStorage
@@ -49,13 +52,37 @@ def dependencies(app):
 
 
 @pytest.fixture
+def create_configured_app(dependencies):
+    """Create a second app with changed settings. Its default `mailer` is the SmtpMailer."""
+    apps = []
+
+    def create_app_with_settings(mailer=None, **changes):
+        settings = dependencies.settings.model_copy(update=changes)
+        photo_storage = DiskPhotoStorage(settings.media_directory)
+        app = create_app(settings, mailer or SmtpMailer(settings), FakePushGateway(), photo_storage)
+        apps.append(app)
+        return app
+
+    yield create_app_with_settings
+
+    for app in apps:
+        with app.app_context():
+            db.engine.dispose()
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    return lambda **duration: time_machine.move_to(get_utc_now() + timedelta(**duration))
+
+
+@pytest.fixture
 def list_media_files(dependencies):
     return lambda: sorted(dependencies.settings.media_directory.rglob("*.jpg"))
 
 
 @pytest.fixture
 def create_client(app):
-    def create_signed_in_client(user):
+    def create_signed_in_client(user, app=app):
         client = app.test_client()
         client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {create_session(user)}"
         return client

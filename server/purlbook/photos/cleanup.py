@@ -8,7 +8,7 @@ from sqlalchemy import select
 from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.dependencies import get_dependencies
-from purlbook.models import Photo
+from purlbook.models import Photo, User
 from purlbook.photos.attachments import delete_photos
 
 UNATTACHED_UPLOAD_LIFETIME = timedelta(days=30)
@@ -24,6 +24,10 @@ def delete_stale_uploads() -> None:
 
 
 def delete_orphaned_files() -> None:
+    # An empty database beside stored photos is a restore in progress or a wrong DATABASE_URL.
+    if db.session.scalar(select(User.id).limit(1)) is None:
+        return
+
     photo_storage = get_dependencies().photo_storage
     stored_keys = photo_storage.list_keys(saved_before=get_utc_now() - ORPHAN_MIN_AGE)
     while batch := set(islice(stored_keys, KEY_BATCH_SIZE)):

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from purlbook.errors import InvalidRequestError
 from purlbook.photos.schemas import PhotoWidth
@@ -14,6 +14,17 @@ MAX_SIDE_PIXELS = 2048
 JPEG_QUALITY = 80
 # Descending, because each variant is resized from the previous one.
 VARIANT_WIDTHS = sorted(PhotoWidth, reverse=True)
+# Camera profiles are a few kilobytes. A larger profile would outweigh the small variants.
+MAX_ICC_PROFILE_BYTES = 64 * 1024
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -30,6 +41,14 @@ class PhotoTooLargeError(InvalidRequestError):
         super().__init__("photo_too_large", message, field="file")
 
 
+def apply_orientation(image: Image.Image) -> Image.Image:
+    # `ImageOps.exif_transpose` re-encodes the other EXIF tags, and raises if one is malformed.
+    orientation = image.getexif().get(ExifTags.Base.Orientation)
+    if orientation not in TRANSPOSITION_BY_ORIENTATION:
+        return image
+    return image.transpose(TRANSPOSITION_BY_ORIENTATION[orientation])
+
+
 def decode_jpeg(data: bytes) -> Image.Image:
     """Return the upright image in `data`, at most MAX_SIDE_PIXELS on its long side."""
     if len(data) > MAX_FILE_BYTES:
@@ -39,12 +58,20 @@ def decode_jpeg(data: bytes) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise PhotoTooLargeError
         image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS), Image.Resampling.LANCZOS)
-        return ImageOps.exif_transpose(image)
+        # `thumbnail` decodes only an image that it shrinks.
+        image.load()
+        return apply_orientation(image)
     except Image.DecompressionBombError:
         raise PhotoTooLargeError from None
     except (OSError, SyntaxError, ValueError):
         message = "file must be a complete JPEG image"
         raise InvalidRequestError("invalid_photo", message, field="file") from None
+
+
+def get_icc_profile(image: Image.Image) -> bytes | None:
+    """Return the profile to keep: without it, a Display P3 photo shows yarn in another color."""
+    profile: bytes = image.info.get("icc_profile") or b""
+    return profile if image.mode == "RGB" and len(profile) <= MAX_ICC_PROFILE_BYTES else None
 
 
 def encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
@@ -55,8 +82,7 @@ def encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
 
 def process_image(data: bytes) -> ProcessedImage:
     decoded_image = decode_jpeg(data)
-    # Without its profile, a Display P3 photo would show yarn in a different color.
-    icc_profile = decoded_image.info.get("icc_profile") if decoded_image.mode == "RGB" else None
+    icc_profile = get_icc_profile(decoded_image)
     image = decoded_image.convert("RGB")
     # `save` copies the JPEG comment from `info`.
     image.info.clear()

@@ -5,6 +5,7 @@ from flask import Blueprint, Response, send_file
 
 from purlbook.api.authentication import Auth, get_current_user, get_viewer
 from purlbook.api.operations import define_operation
+from purlbook.errors import ServiceUnavailableError
 from purlbook.photos import service
 from purlbook.photos.images import MAX_FILE_BYTES
 from purlbook.photos.schemas import PhotoQuery, PhotoResponse, PhotoUploadRequest
@@ -28,7 +29,13 @@ def upload_photo(form: PhotoUploadRequest) -> PhotoResponse:
 @blueprint.get("/photos/<uuid:photo_id>")
 @define_operation(auth=Auth.OPTIONAL, file_media_type="image/jpeg")
 def get_photo(photo_id: UUID, query: PhotoQuery) -> Response:
-    response = send_file(service.get_photo_path(get_viewer(), photo_id, query.width), "image/jpeg")
+    path = service.get_photo_path(get_viewer(), photo_id, query.width)
+    try:
+        response = send_file(path, "image/jpeg")
+    except OSError as error:
+        message = f"photo {photo_id} is not readable in MEDIA_DIRECTORY: {error.strerror}"
+        raise ServiceUnavailableError("storage_unavailable", message) from error
+
     response.headers["Cache-Control"] = "private, max-age=86400"
     response.headers["Vary"] = "Authorization"
     response.headers["X-Content-Type-Options"] = "nosniff"

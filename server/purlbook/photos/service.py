@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from purlbook.database import db
 from purlbook.dependencies import get_dependencies
-from purlbook.errors import ClientIdConflictError, NotFoundError, ServiceUnavailableError
+from purlbook.errors import ClientIdConflictError, NotFoundError
 from purlbook.models import Article, Photo, Project, Step, User
 from purlbook.models.enums import Role
 from purlbook.photos.images import process_image
@@ -81,9 +81,4 @@ def get_photo_path(viewer: User | None, photo_id: UUID, width: int | None) -> Pa
     )
     if storage_key is None:
         raise NotFoundError("photo", photo_id)
-
-    path = get_dependencies().photo_storage.get_path(storage_key, width)
-    if not path.is_file():
-        message = f"the file of photo {photo_id} is missing from MEDIA_DIRECTORY"
-        raise ServiceUnavailableError("storage_unavailable", message)
-    return path
+    return get_dependencies().photo_storage.get_path(storage_key, width)

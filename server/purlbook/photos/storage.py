@@ -1,10 +1,14 @@
 import os
 import shutil
 from collections.abc import Iterator, Mapping
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 
 from purlbook.errors import ServiceUnavailableError
+
+# Matches only this class's directories, so cleanup spares other contents of the volume.
+KEY_DIRECTORY_PATTERN = "[0-9a-f]" * 2 + "/" + "[0-9a-f]" * 32
 
 
 class DiskPhotoStorage:
@@ -29,6 +33,7 @@ class DiskPhotoStorage:
                     # The device deletes its copy after the response, so the data must be durable.
                     os.fsync(file.fileno())
         except OSError as error:
+            self.delete_variants(storage_key)
             message = f"MEDIA_DIRECTORY is not writable: {error.strerror}"
             raise ServiceUnavailableError("storage_unavailable", message) from error
 
@@ -37,6 +42,8 @@ class DiskPhotoStorage:
         shutil.rmtree(self.get_directory(storage_key), ignore_errors=True)
 
     def list_keys(self, saved_before: datetime) -> Iterator[str]:
-        for directory in self.media_directory.glob("??/*"):
-            if directory.stat().st_mtime < saved_before.timestamp():
-                yield directory.name
+        for directory in self.media_directory.glob(KEY_DIRECTORY_PATTERN):
+            # A request can delete the photo during the scan.
+            with suppress(FileNotFoundError):
+                if directory.stat().st_mtime < saved_before.timestamp():
+                    yield directory.name
