@@ -14,6 +14,7 @@ from purlbook.errors import UnauthorizedError
 from purlbook.hashing import compute_keyed_hash, compute_token_hash
 from purlbook.models import SignInCode, User, UserSession
 from purlbook.rate_limits import RateLimit, consume_rate_limit
+from purlbook.users.schemas import TIME_ZONE_NAMES
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
@@ -74,7 +75,7 @@ def verify_code(body: VerifyRequest) -> tuple[str, User]:
     if user is None:
         user = User(email=body.email, locale=body.locale)
         db.session.add(user)
-    if body.time_zone:
+    if body.time_zone in TIME_ZONE_NAMES:
         user.time_zone = body.time_zone
     db.session.flush()
     return create_session(user), user

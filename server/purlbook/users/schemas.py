@@ -9,9 +9,11 @@ from pydantic import AfterValidator, Field
 from purlbook.api.schemas import SINGLE_LINE, ApiModel, OptionalShortText, define_omittable_field
 from purlbook.models.enums import Language, Role
 
-TIME_ZONE_NAMES = frozenset(available_timezones())
+TIME_ZONE_NAMES = frozenset(available_timezones() - {"Factory", "localtime"})
 # Joins the parts of an emoji sequence, so it is the one format character that a nickname may hold.
 ZERO_WIDTH_JOINER = "\u200d"
+# Hangul fillers and the empty Braille cell are not format characters, but render as blanks.
+BLANK_CHARACTERS = frozenset("\u115f\u1160\u3164\uffa0\u2800")
 
 
 def validate_time_zone(name: str) -> str:
@@ -22,7 +24,7 @@ def validate_time_zone(name: str) -> str:
 
 def validate_nickname(nickname: str) -> str:
     categories = {unicodedata.category(letter) for letter in set(nickname) - {ZERO_WIDTH_JOINER}}
-    if not categories or categories & {"Cc", "Cf"}:
+    if not categories or categories & {"Cc", "Cf"} or BLANK_CHARACTERS & set(nickname):
         raise ValueError("nickname must not contain control or invisible characters")
     return nickname
 

@@ -1,18 +1,29 @@
+import re
 import unicodedata
 
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from purlbook.database import db
-from purlbook.errors import ConflictError
+from purlbook.errors import ConflictError, UnauthorizedError
 from purlbook.models import Photo, User
 from purlbook.photos.attachments import replace_attached_photos
-from purlbook.users.schemas import ZERO_WIDTH_JOINER, UserUpdateRequest
+from purlbook.users.schemas import UserUpdateRequest
+
+# Joiners and variation selectors, which would let two nicknames look the same.
+INVISIBLE_CHARACTERS = re.compile("[\u034f\u200d\ufe00-\ufe0f\U000e0100-\U000e01ef]")
 
 
 def build_nickname_key(nickname: str) -> str:
     """Return the value on which nicknames are unique, regardless of case and Unicode form."""
-    folded = unicodedata.normalize("NFKC", nickname.replace(ZERO_WIDTH_JOINER, "")).casefold()
+    folded = unicodedata.normalize("NFKC", INVISIBLE_CHARACTERS.sub("", nickname)).casefold()
     return unicodedata.normalize("NFKC", folded)
+
+
+def lock_user(user: User) -> None:
+    """Lock the row of `user` until the transaction ends, or raise if the account was deleted."""
+    if db.session.scalar(select(User.id).where(User.id == user.id).with_for_update()) is None:
+        raise UnauthorizedError("unauthorized", f"user {user.id} was deleted")
 
 
 def set_nickname(user: User, nickname: str) -> None:
@@ -26,6 +37,7 @@ def set_nickname(user: User, nickname: str) -> None:
 
 
 def update_user(user: User, body: UserUpdateRequest) -> User:
+    lock_user(user)
     if "nickname" in body.model_fields_set:
         set_nickname(user, body.nickname)
     if "avatar_photo_id" in body.model_fields_set:
