@@ -1,25 +1,32 @@
 """One log line per request, and the request id on every line that a request logs."""
 
 import logging
+import re
 import time
 from uuid import uuid4
 
 from flask import Flask, Response, g, has_request_context, request
 
 LOG_FORMAT = "%(asctime)s %(levelname)s request_id=%(request_id)s %(name)s: %(message)s"
+EMAIL_ADDRESS = re.compile(r"[^\s@]{1,64}@[\w.-]+")
 
 logger = logging.getLogger(__name__)
 
 
-def add_request_id(record: logging.LogRecord) -> bool:
-    record.request_id = g.get("request_id", "-") if has_request_context() else "-"
-    return True
+class RequestFormatter(logging.Formatter):
+    def __init__(self) -> None:
+        super().__init__(LOG_FORMAT)
+
+    def format(self, record: logging.LogRecord) -> str:
+        record.request_id = g.get("request_id", "-") if has_request_context() else "-"
+        # The message of an unexpected exception can quote the values of a request.
+        return EMAIL_ADDRESS.sub("[email]", super().format(record))
 
 
 def configure_logging(level: int = logging.INFO) -> None:
     handler = logging.StreamHandler()
-    handler.addFilter(add_request_id)
-    logging.basicConfig(level=level, format=LOG_FORMAT, handlers=[handler])
+    handler.setFormatter(RequestFormatter())
+    logging.basicConfig(level=level, handlers=[handler])
 
 
 def register_request_logging(app: Flask) -> None:

@@ -5,7 +5,7 @@ from http import HTTPStatus
 
 from flask import Flask, Response, request
 from sqlalchemy import exc as database_errors
-from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
+from werkzeug.exceptions import HTTPException, MethodNotAllowed, RequestEntityTooLarge
 
 from purlbook.api.operations import build_response
 from purlbook.api.schemas import ApiModel
@@ -42,7 +42,10 @@ def handle_api_error(error: ApiError) -> Response:
 def handle_http_error(error: HTTPException) -> Response:
     """Handle routing errors, and the InternalServerError that wraps an unhandled exception."""
     status = HTTPStatus(error.code or HTTPStatus.INTERNAL_SERVER_ERROR)
-    return build_error_response(status, status.name.lower(), status.phrase)
+    response = build_error_response(status, status.name.lower(), status.phrase)
+    if isinstance(error, MethodNotAllowed):
+        response.allow.update(error.valid_methods or [])
+    return response
 
 
 def handle_oversized_request(_error: RequestEntityTooLarge) -> Response:
@@ -61,11 +64,18 @@ def handle_database_outage(error: Exception) -> Response:
     return handle_api_error(ServiceUnavailableError("database_unavailable", message))
 
 
+def handle_database_error(error: database_errors.DBAPIError) -> Response:
+    # psycopg2 reports some lost connections as a plain DatabaseError.
+    if error.connection_invalidated:
+        return handle_database_outage(error)
+    raise error
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_request)
+    app.register_error_handler(database_errors.DBAPIError, handle_database_error)
     app.register_error_handler(database_errors.IntegrityError, handle_integrity_error)
-    app.register_error_handler(database_errors.InterfaceError, handle_database_outage)
     app.register_error_handler(database_errors.OperationalError, handle_database_outage)
     app.register_error_handler(database_errors.TimeoutError, handle_database_outage)

@@ -691,6 +691,7 @@ export type VerifyRequest = {
   email: string;
   locale?: Language;
   code: string;
+  /** Ignored unless it is an IANA name, so it never blocks a sign-in. */
   timeZone?: string | null;
 };
 export type BlockedUserPage = {
