@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from hashlib import sha256
 
 # Combining accents, NUL, soft hyphen, zero-width characters and variation selectors.
 IGNORED_CHARACTERS = re.compile("[\u0300-\u036f\x00\u00ad\u200b-\u200d\u2060\ufeff\ufe00-\ufe0f]")
@@ -12,8 +13,8 @@ CHARACTER_REPLACEMENTS = str.maketrans(
 )
 
 GENERIC_BRAND_SUFFIX = re.compile(r"(yarns?|garn)$")
-# NFKD expands some characters 18-fold, and an index entry holds at most 2,700 bytes.
-MAX_BRAND_KEY_LENGTH = 200
+# One B-tree entry, which is at most 2,704 bytes, holds the keys of all 40 yarns of a project.
+MAX_BRAND_KEY_BYTES = 48
 
 
 def normalize_search_text(text: str) -> str:
@@ -34,4 +35,6 @@ def build_brand_key(brand: str) -> str:
         character for character in normalized if unicodedata.category(character)[0] in "LMN"
     )
     key = GENERIC_BRAND_SUFFIX.sub("", key) or key or normalize_search_text(brand)
-    return key[:MAX_BRAND_KEY_LENGTH]
+    if len(key.encode()) > MAX_BRAND_KEY_BYTES:
+        return key[:4] + sha256(key.encode()).hexdigest()[:32]
+    return key

@@ -132,6 +132,7 @@ def upgrade() -> None:
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("brand_keys", postgresql.ARRAY(sa.Text(collation="C")), nullable=False),
         sa.Column("color_families", postgresql.ARRAY(sa.Text(collation="C")), nullable=False),
+        sa.Column("yarn_weights", postgresql.ARRAY(sa.Text(collation="C")), nullable=False),
         sa.CheckConstraint(
             "progress_mode = 'percent' OR rows_total IS NOT NULL",
             name=op.f("ck_projects_rows_mode"),
@@ -229,7 +230,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "project_id", name=op.f("pk_likes")),
     )
-    op.create_index(op.f("ix_likes_project_id"), "likes", ["project_id"], unique=False)
     op.create_index(
         op.f("ix_likes_user_id_created_at"), "likes", ["user_id", "created_at"], unique=False
     )

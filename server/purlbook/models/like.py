@@ -10,5 +10,5 @@ class Like(Base):
     __table_args__ = (Index(None, "user_id", "created_at"),)
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    project_id: Mapped[ProjectId] = mapped_column(primary_key=True, index=True)
+    project_id: Mapped[ProjectId] = mapped_column(primary_key=True)
     created_at: Mapped[CurrentTimestamp]

@@ -74,6 +74,7 @@ class Project(Base):
     search_text: Mapped[str]
     brand_keys: Mapped[list[str]] = mapped_column(ARRAY(Text(collation="C")))
     color_families: Mapped[list[str]] = mapped_column(ARRAY(Text(collation="C")))
+    yarn_weights: Mapped[list[str]] = mapped_column(ARRAY(Text(collation="C")))
 
     yarns: Mapped[list[Yarn]] = relationship(
         lazy="raise", order_by=Yarn.position, cascade="all, delete-orphan", passive_deletes=True

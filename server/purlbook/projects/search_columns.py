@@ -12,3 +12,4 @@ def update_search_columns(project: Project) -> None:
     project.search_text = " ".join(dict.fromkeys(words))
     project.brand_keys = sorted({yarn.brand_key for yarn in project.yarns})
     project.color_families = sorted({yarn.color_family.value for yarn in project.yarns})
+    project.yarn_weights = sorted({yarn.weight.value for yarn in project.yarns})
