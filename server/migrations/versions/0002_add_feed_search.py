@@ -49,7 +49,12 @@ def upgrade() -> None:
     op.create_index(
         "ix_projects_public_search",
         "projects",
-        [sa.text('extract_ngrams(search_text COLLATE "C")'), "brand_keys", "color_families"],
+        [
+            sa.text('extract_ngrams(search_text COLLATE "C")'),
+            "brand_keys",
+            "color_families",
+            "yarn_weights",
+        ],
         postgresql_using="gin",
         postgresql_where=IS_PUBLIC,
         postgresql_with={"fastupdate": "off"},

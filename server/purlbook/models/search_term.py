@@ -45,6 +45,7 @@ Index(
     SEARCH_NGRAMS,
     Project.brand_keys,
     Project.color_families,
+    Project.yarn_weights,
     postgresql_using="gin",
     postgresql_where=PUBLIC_INDEX_PREDICATE,
     # With a pending list, the write that flushes it stalls for hundreds of milliseconds.

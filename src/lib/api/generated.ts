@@ -97,6 +97,32 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getFeed: build.query<GetFeedApiResponse, GetFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/feed`,
+        params: {
+          cursor: queryArg.cursor,
+          q: queryArg.q,
+          brand: queryArg.brand,
+          color: queryArg.color,
+          weight: queryArg.weight,
+          status: queryArg.status,
+          activeWithinDays: queryArg.activeWithinDays,
+        },
+      }),
+    }),
+    listSuggestions: build.query<
+      ListSuggestionsApiResponse,
+      ListSuggestionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/feed/suggestions`,
+        params: {
+          q: queryArg.q,
+          kind: queryArg.kind,
+        },
+      }),
+    }),
     createFlag: build.mutation<CreateFlagApiResponse, CreateFlagApiArg>({
       query: (queryArg) => ({
         url: `/flags`,
@@ -311,6 +337,23 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.stepUpdateRequest,
       }),
     }),
+    getUserProfile: build.query<
+      GetUserProfileApiResponse,
+      GetUserProfileApiArg
+    >({
+      query: (queryArg) => ({ url: `/users/${queryArg.userId}` }),
+    }),
+    listUserProjects: build.query<
+      ListUserProjectsApiResponse,
+      ListUserProjectsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/users/${queryArg.userId}/projects`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -364,6 +407,21 @@ export type UnblockUserApiArg = {
 export type ListEditorArticlesApiResponse = /** status 200 OK */ ArticlePage;
 export type ListEditorArticlesApiArg = {
   cursor?: string | null;
+};
+export type GetFeedApiResponse = /** status 200 OK */ FeedPage;
+export type GetFeedApiArg = {
+  cursor?: string | null;
+  q?: string;
+  brand?: string | null;
+  color?: ColorFamily | null;
+  weight?: YarnWeight | null;
+  status?: ProjectStatus | null;
+  activeWithinDays?: number | null;
+};
+export type ListSuggestionsApiResponse = /** status 200 OK */ SuggestionList;
+export type ListSuggestionsApiArg = {
+  q?: string;
+  kind?: SuggestionKind | null;
 };
 export type CreateFlagApiResponse = /** status 201 Created */ FlagResponse;
 export type CreateFlagApiArg = {
@@ -480,6 +538,15 @@ export type UpdateStepApiResponse = /** status 200 OK */ StepWriteResponse;
 export type UpdateStepApiArg = {
   stepId: string;
   stepUpdateRequest: StepUpdateRequest;
+};
+export type GetUserProfileApiResponse = /** status 200 OK */ UserProfile;
+export type GetUserProfileApiArg = {
+  userId: string;
+};
+export type ListUserProjectsApiResponse = /** status 200 OK */ ProjectCardPage;
+export type ListUserProjectsApiArg = {
+  userId: string;
+  cursor?: string | null;
 };
 export type ArticleKind = "interview" | "pattern_intro";
 export type UserSummary = {
@@ -698,20 +765,6 @@ export type BlockedUserPage = {
   items: UserSummary[];
   nextCursor: string | null;
 };
-export type FlagReason = "spam" | "inappropriate" | "copyright" | "other";
-export type FlagResponse = {
-  id: string;
-  projectId: string;
-  reporterId: string;
-  reason: FlagReason;
-  note: string | null;
-  createdAt: string;
-};
-export type FlagCreateRequest = {
-  projectId: string;
-  reason: FlagReason;
-  note?: string | null;
-};
 export type ProjectStatus = "planned" | "in_progress" | "finished" | "frogged";
 export type ColorFamily =
   | "red"
@@ -751,6 +804,57 @@ export type ProjectCard = {
   /** The cover, then the newest step photos. */
   photoIds: string[];
   latestNote: string | null;
+};
+export type SearchField =
+  "title" | "pattern" | "designer" | "brand" | "line" | "color";
+export type TextSegment = {
+  text: string;
+  isMatch: boolean;
+};
+export type FieldMatch = {
+  field: SearchField;
+  /** Their texts concatenate to the field's value. */
+  segments: TextSegment[];
+};
+export type ResultCount = {
+  value: number;
+  /** True when more than `value` projects match. */
+  isCapped: boolean;
+};
+export type FeedPage = {
+  items: ProjectCard[];
+  nextCursor: string | null;
+  /** By project id; empty without q. */
+  matches: {
+    [key: string]: FieldMatch[];
+  };
+  /** Set on the first page of a search. */
+  count: ResultCount | null;
+  /** A respelled q that has results, when q has none. */
+  correction: string | null;
+};
+export type SuggestionKind = "brand" | "line" | "color" | "pattern";
+export type Suggestion = {
+  kind: SuggestionKind;
+  label: string;
+  segments: TextSegment[];
+};
+export type SuggestionList = {
+  items: Suggestion[];
+};
+export type FlagReason = "spam" | "inappropriate" | "copyright" | "other";
+export type FlagResponse = {
+  id: string;
+  projectId: string;
+  reporterId: string;
+  reason: FlagReason;
+  note: string | null;
+  createdAt: string;
+};
+export type FlagCreateRequest = {
+  projectId: string;
+  reason: FlagReason;
+  note?: string | null;
 };
 export type FlagReasonSummary = {
   reason: FlagReason;
@@ -1029,6 +1133,15 @@ export type StepUpdateRequest = {
   rowsAdded?: number | null;
   photoIds?: string[];
 };
+export type UserProfile = {
+  id: string;
+  nickname: string | null;
+  avatarPhotoId: string | null;
+  projectCount: number;
+  finishedCount: number;
+  likeCount: number;
+  createdAt: string;
+};
 export const {
   useCreateArticleMutation,
   useListArticlesQuery,
@@ -1042,6 +1155,8 @@ export const {
   useBlockUserMutation,
   useUnblockUserMutation,
   useListEditorArticlesQuery,
+  useGetFeedQuery,
+  useListSuggestionsQuery,
   useCreateFlagMutation,
   useListFlaggedProjectsQuery,
   useGetHealthQuery,
@@ -1070,4 +1185,6 @@ export const {
   useGetReportQuery,
   useDeleteStepMutation,
   useUpdateStepMutation,
+  useGetUserProfileQuery,
+  useListUserProjectsQuery,
 } = injectedRtkApi;

@@ -1,0 +1,127 @@
+"""Finds the projects that match a feed query, latest step first."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import CTE, ColumnElement, Row, Select, and_, exists, select, text, tuple_
+
+from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor
+from purlbook.clock import get_utc_now
+from purlbook.database import db
+from purlbook.feed.schemas import FeedQuery
+from purlbook.models import Project, User
+from purlbook.models.search_term import SEARCH_NGRAMS
+from purlbook.search_text import build_brand_key, normalize_search_text
+from purlbook.visibility import is_project_listed_for
+
+MAX_NGRAM_LENGTH = 3
+RECENT_PROJECT_COUNT = 2000
+FEED_ORDER = (Project.last_step_at.desc(), Project.id.desc())
+
+Condition = ColumnElement[bool]
+# The last_step_at and id of a project.
+SortKey = Row[datetime, UUID]
+
+
+@dataclass(frozen=True)
+class Search:
+    # The normalised words of the query text.
+    words: list[str]
+    # The unordered sort keys of the projects that the viewer may see after the cursor.
+    scope: Select[datetime, UUID]
+    # What a project of the scope must match; empty for the plain feed.
+    conditions: list[Condition]
+
+
+def split_words(query_text: str) -> list[str]:
+    return list(dict.fromkeys(normalize_search_text(query_text).split()))
+
+
+def extract_ngrams(word: str) -> list[str]:
+    """Return the longest indexed substrings of `word`."""
+    ngram_count = max(1, len(word) - MAX_NGRAM_LENGTH + 1)
+    return [word[index : index + MAX_NGRAM_LENGTH] for index in range(ngram_count)]
+
+
+def build_scope(viewer: User | None, cursor: str | None) -> Select[datetime, UUID]:
+    scope = select(Project.last_step_at, Project.id).where(is_project_listed_for(viewer))
+    if cursor:
+        sort_key = tuple_(Project.last_step_at, Project.id)
+        scope = scope.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
+    return scope
+
+
+def build_search(viewer: User | None, query: FeedQuery) -> Search:
+    words = split_words(query.q)
+    conditions = [Project.search_text.contains(word, autoescape=True) for word in words]
+    if query.brand:
+        conditions.append(Project.brand_keys.contains([build_brand_key(query.brand)]))
+    if query.color:
+        conditions.append(Project.color_families.contains([query.color.value]))
+    if query.weight:
+        conditions.append(Project.yarn_weights.contains([query.weight.value]))
+    if query.status:
+        conditions.append(Project.status == query.status)
+    if query.active_within_days:
+        window_start = get_utc_now() - timedelta(days=query.active_within_days)
+        conditions.append(Project.last_step_at >= window_start)
+    return Search(words, build_scope(viewer, query.cursor), conditions)
+
+
+def select_indexed_matches(search: Search, *extra_conditions: Condition) -> CTE:
+    matches = search.scope.where(*search.conditions, *extra_conditions)
+    if ngrams := [ngram for word in search.words for ngram in extract_ngrams(word)]:
+        matches = matches.where(SEARCH_NGRAMS.contains(ngrams))
+    # MATERIALIZED hides the caller's LIMIT, for which the planner would prefer a table scan.
+    return matches.cte().prefix_with("MATERIALIZED")
+
+
+def reserve_bitmap_memory() -> None:
+    """Keep index bitmaps exact in this transaction; a lossy one calls extract_ngrams per row."""
+    db.session.execute(text("SET LOCAL work_mem = '64MB'"))
+
+
+def scan_recent_projects(search: Search, limit: int) -> Sequence[SortKey]:
+    recent = (
+        search.scope.add_columns(and_(*search.conditions).label("is_match"))
+        .order_by(*FEED_ORDER)
+        .limit(RECENT_PROJECT_COUNT)
+        .subquery()
+    )
+    return db.session.execute(
+        select(recent.c.last_step_at, recent.c.id)
+        .where(recent.c.is_match)
+        .order_by(recent.c.last_step_at.desc(), recent.c.id.desc())
+        .limit(limit)
+    ).all()
+
+
+def scan_search_index(search: Search, limit: int) -> Sequence[SortKey]:
+    reserve_bitmap_memory()
+    matches = select_indexed_matches(search)
+    return db.session.execute(
+        select(matches.c.last_step_at, matches.c.id)
+        .order_by(matches.c.last_step_at.desc(), matches.c.id.desc())
+        .limit(limit)
+    ).all()
+
+
+def find_sort_keys(search: Search, limit: int) -> Sequence[SortKey]:
+    """Return the first `limit` matches.
+
+    A common search fills the limit from the recent projects. Any other search has few enough
+    matches to read them all from the index and sort them.
+    """
+    if not search.conditions:
+        return db.session.execute(search.scope.order_by(*FEED_ORDER).limit(limit)).all()
+
+    sort_keys = scan_recent_projects(search, limit)
+    return sort_keys if len(sort_keys) == limit else scan_search_index(search, limit)
+
+
+def has_match(search: Search, *extra_conditions: Condition) -> bool:
+    reserve_bitmap_memory()
+    matches = select_indexed_matches(search, *extra_conditions)
+    return bool(db.session.scalar(select(exists().select_from(matches))))
