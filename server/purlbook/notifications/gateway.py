@@ -20,4 +20,5 @@ class DatabasePushGateway:
     """
 
     def send(self, user_id: UUID, payload: PushPayload) -> None:
-        db.session.execute(UPSERT_STATEMENT, {"user_id": user_id, "week_start": payload.week_start})
+        notification = {"user_id": user_id, "week_start": payload.week_start}
+        db.session.connection().execute(UPSERT_STATEMENT, notification)

@@ -24,7 +24,14 @@ LATEST_REPORT = (
     .lateral()
 )
 IS_LATEST_REPORT_OUTDATED = LATEST_REPORT.c.diary_updated_at != User.diary_updated_at
+
 RECOMPUTED_COLUMN_NAMES = ["diary_updated_at", *(field.name for field in fields(ReportFigures))]
+INSERT_STATEMENT = insert(Report)
+# With RETURNING, SQLAlchemy sends a list of rows as one statement instead of one per row.
+UPSERT_STATEMENT = INSERT_STATEMENT.on_conflict_do_update(
+    index_elements=["user_id", "week_start"],
+    set_={name: INSERT_STATEMENT.excluded[name] for name in RECOMPUTED_COLUMN_NAMES},
+).returning(Report.id)
 
 
 @dataclass(frozen=True)
@@ -78,14 +85,7 @@ def upsert_reports(plans: Sequence[ReportPlan], week_start: date) -> None:
         }
         for plan in plans
     ]
-
-    # render_nulls keeps rows with and without NULL values in one multi-row INSERT.
-    statement = insert(Report).execution_options(render_nulls=True)
-    new_values = {name: statement.excluded[name] for name in RECOMPUTED_COLUMN_NAMES}
-    db.session.execute(
-        statement.on_conflict_do_update(index_elements=["user_id", "week_start"], set_=new_values),
-        reports,
-    )
+    db.session.connection().execute(UPSERT_STATEMENT, reports)
 
 
 def write_reports(user_ids: Sequence[UUID], due_week_start: date) -> int:
