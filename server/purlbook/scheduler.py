@@ -8,6 +8,7 @@ from flask import Flask
 
 from purlbook.auth.service import delete_expired_codes
 from purlbook.clock import get_utc_now
+from purlbook.explore.jobs import tighten_like_bounds, write_trend_snapshot
 from purlbook.feed.vocabulary import recount_search_terms
 from purlbook.photos.cleanup import delete_orphaned_files, delete_stale_uploads
 from purlbook.rate_limits import delete_expired_rate_limit_events
@@ -20,6 +21,8 @@ CRONTAB_BY_JOB: dict[Callable[[], object], str] = {
     delete_stale_uploads: "20 3 * * *",
     recount_search_terms: "35 * * * *",
     generate_reports: "*/5 * * * *",
+    tighten_like_bounds: "50 3 * * *",
+    write_trend_snapshot: "0 * * * *",
 }
 
 

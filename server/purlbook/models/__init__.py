@@ -7,6 +7,7 @@ from purlbook.models.notification import Notification
 from purlbook.models.photo import Photo
 from purlbook.models.project import Project
 from purlbook.models.rate_limit_event import RateLimitEvent
+from purlbook.models.recent_like_bound import RecentLikeBound
 from purlbook.models.report import Report
 from purlbook.models.search_term import SearchTerm
 from purlbook.models.sign_in_code import SignInCode
@@ -26,6 +27,7 @@ __all__ = [
     "Photo",
     "Project",
     "RateLimitEvent",
+    "RecentLikeBound",
     "Report",
     "SearchTerm",
     "SignInCode",

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select, tuple_
 
 from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.errors import NotFoundError
 from purlbook.models import Project, User
@@ -36,6 +37,7 @@ def hide_project(project_id: UUID) -> None:
         return
 
     project.hidden = True
+    project.hidden_at = get_utc_now()
     project.hidden_reasons = sorted(resolve_open_flags(project_id) or {FlagReason.OTHER})
     commit_revision(project)
 
@@ -43,6 +45,7 @@ def hide_project(project_id: UUID) -> None:
 def unhide_project(project_id: UUID) -> None:
     project = lock_moderated_project(project_id)
     project.hidden = False
+    project.hidden_at = None
     project.hidden_reasons = []
     commit_revision(project)
 
@@ -52,17 +55,17 @@ def list_hidden_projects(cursor: str | None) -> HiddenProjectPage:
         select(
             Project.id,
             Project.title,
-            Project.updated_at.label("hidden_at"),
+            Project.hidden_at,
             Project.hidden_reasons.label("reasons"),
             User.nickname.label("owner_nickname"),
         )
         .join(User, User.id == Project.owner_id)
         .where(Project.hidden)
-        .order_by(Project.updated_at.desc(), Project.id.desc())
+        .order_by(Project.hidden_at.desc(), Project.id.desc())
         .limit(HIDDEN_PAGE_SIZE + 1)
     )
     if cursor:
-        sort_key = tuple_(Project.updated_at, Project.id)
+        sort_key = tuple_(Project.hidden_at, Project.id)
         query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
 
     rows, next_cursor = split_page(
