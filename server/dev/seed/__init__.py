@@ -6,7 +6,9 @@ from dev.factories import create_user
 from dev.seed.articles import seed_articles
 from dev.seed.community import seed_community_projects, seed_knitters
 from dev.seed.diary import seed_diary
+from dev.seed.flags import seed_flags
 from dev.seed.logins import EDITOR_LOGIN, EMPTY_LOGIN, KNITTER_LOGIN
+from dev.seed.trends import seed_trend_history
 from purlbook.clock import get_utc_now
 from purlbook.feed.vocabulary import recount_search_terms
 from purlbook.reports.job import generate_reports
@@ -27,6 +29,8 @@ def seed_database() -> None:
     knitters = seed_knitters()
     seed_diary(login_user, knitters)
     seed_community_projects(knitters, login_user)
+    seed_flags(knitters)
+    seed_trend_history()
     recount_search_terms()
     seed_articles(editor)
     generate_reports()

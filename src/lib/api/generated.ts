@@ -97,6 +97,9 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getTrends: build.query<GetTrendsApiResponse, GetTrendsApiArg>({
+      query: () => ({ url: `/explore` }),
+    }),
     getFeed: build.query<GetFeedApiResponse, GetFeedApiArg>({
       query: (queryArg) => ({
         url: `/feed`,
@@ -408,6 +411,8 @@ export type ListEditorArticlesApiResponse = /** status 200 OK */ ArticlePage;
 export type ListEditorArticlesApiArg = {
   cursor?: string | null;
 };
+export type GetTrendsApiResponse = /** status 200 OK */ ExploreResponse;
+export type GetTrendsApiArg = void;
 export type GetFeedApiResponse = /** status 200 OK */ FeedPage;
 export type GetFeedApiArg = {
   cursor?: string | null;
@@ -789,6 +794,51 @@ export type YarnResponse = {
   skeins: number | null;
   dyeLot: string | null;
 };
+export type PopularProject = {
+  id: string;
+  owner: UserSummary;
+  title: string;
+  status: ProjectStatus;
+  progressPercent: number;
+  patternName: string | null;
+  patternDesigner: string | null;
+  yarns: YarnResponse[];
+  likeCount: number;
+  isLiked: boolean;
+  lastStepAt: string;
+  /** The cover, then the newest step photos. */
+  photoIds: string[];
+  latestNote: string | null;
+  /** The likes given in the last 30 days. */
+  recentLikeCount: number;
+};
+export type TrendPoint = {
+  daysAgo: number;
+  projectCount: number;
+};
+export type BrandTrend = {
+  rank: number;
+  projectCount: number;
+  /** Ranks gained since 7 days ago. Null unless both days have a count above 0. */
+  rankChange: number | null;
+  /** The snapshot of 7 days ago exists and has no such project. */
+  isNew: boolean;
+  /** The most frequent spelling in its latest public projects. */
+  name: string;
+  /** Weekly counts, oldest first, ending with the live one. Empty without history. */
+  history: TrendPoint[];
+};
+export type ColorTrend = {
+  rank: number;
+  projectCount: number;
+  /** Ranks gained since 7 days ago. Null unless both days have a count above 0. */
+  rankChange: number | null;
+  /** The snapshot of 7 days ago exists and has no such project. */
+  isNew: boolean;
+  family: ColorFamily;
+  /** projectCount divided by its sum over all families. */
+  share: number;
+};
 export type ProjectCard = {
   id: string;
   owner: UserSummary;
@@ -804,6 +854,20 @@ export type ProjectCard = {
   /** The cover, then the newest step photos. */
   photoIds: string[];
   latestNote: string | null;
+};
+export type RisingColor = {
+  family: ColorFamily;
+  projectCount: number;
+  previousProjectCount: number;
+  /** Projects in this color that have a photo. */
+  projects: ProjectCard[];
+};
+export type ExploreResponse = {
+  projects: PopularProject[];
+  brands: BrandTrend[];
+  /** All 12 families, including those with count 0. */
+  colors: ColorTrend[];
+  risingColor: RisingColor | null;
 };
 export type SearchField =
   "title" | "pattern" | "designer" | "brand" | "line" | "color";
@@ -1155,6 +1219,7 @@ export const {
   useBlockUserMutation,
   useUnblockUserMutation,
   useListEditorArticlesQuery,
+  useGetTrendsQuery,
   useGetFeedQuery,
   useListSuggestionsQuery,
   useCreateFlagMutation,
