@@ -49,9 +49,10 @@ def list_similar_words(word: str) -> list[str]:
 
 def is_word_listed(viewer: User | None, word: str) -> bool:
     """Check for the whole word: a public "Savannah" must not disclose a private "Anna"."""
+    normalized_word = normalize_search_text(word)
     padded_text = " " + Project.search_text + " "
-    has_word = padded_text.contains(f" {normalize_search_text(word)} ", autoescape=True)
-    return has_match(build_search(viewer, FeedQuery.model_construct(q=word)), has_word)
+    has_word = padded_text.contains(f" {normalized_word} ", autoescape=True)
+    return has_match(build_search(viewer, FeedQuery(q=normalized_word)), has_word)
 
 
 def correct_word(viewer: User | None, word: str) -> str:
@@ -71,5 +72,7 @@ def find_correction(viewer: User | None, query: FeedQuery) -> str | None:
     correction = " ".join(correct_word(viewer, word) for word in words)
     if correction == query.q or len(correction) > MAX_QUERY_LENGTH:
         return None
-    corrected_search = build_search(viewer, query.model_copy(update={"q": correction}))
-    return correction if has_match(corrected_search) else None
+
+    search = build_search(viewer, query.model_copy(update={"q": correction}))
+    # correct_word has already found a match for a single word without filters.
+    return correction if len(search.conditions) == 1 or has_match(search) else None

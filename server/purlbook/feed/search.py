@@ -40,9 +40,10 @@ def split_words(query_text: str) -> list[str]:
 
 
 def extract_ngrams(word: str) -> list[str]:
-    """Return the longest indexed substrings of `word`."""
-    ngram_count = max(1, len(word) - MAX_NGRAM_LENGTH + 1)
-    return [word[index : index + MAX_NGRAM_LENGTH] for index in range(ngram_count)]
+    """Return the fewest indexed substrings that cover `word`; each costs one index lookup."""
+    last_offset = max(0, len(word) - MAX_NGRAM_LENGTH)
+    offsets = [*range(0, last_offset, MAX_NGRAM_LENGTH), last_offset]
+    return [word[offset : offset + MAX_NGRAM_LENGTH] for offset in offsets]
 
 
 def build_scope(viewer: User | None, cursor: str | None) -> Select[datetime, UUID]:
@@ -111,11 +112,13 @@ def scan_search_index(search: Search, limit: int) -> Sequence[SortKey]:
 def find_sort_keys(search: Search, limit: int) -> Sequence[SortKey]:
     """Return the first `limit` matches.
 
-    A common search fills the limit from the recent projects. Any other search has few enough
-    matches to read them all from the index and sort them.
+    The planner has statistics for filters, but not for words, which therefore get two fixed plans.
+    Common words fill the limit from the recent projects. Any others have few enough matches to
+    read them all from the index and sort them.
     """
-    if not search.conditions:
-        return db.session.execute(search.scope.order_by(*FEED_ORDER).limit(limit)).all()
+    if not search.words:
+        matches = search.scope.where(*search.conditions)
+        return db.session.execute(matches.order_by(*FEED_ORDER).limit(limit)).all()
 
     sort_keys = scan_recent_projects(search, limit)
     return sort_keys if len(sort_keys) == limit else scan_search_index(search, limit)
