@@ -3,7 +3,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from purlbook.api.error_responses import register_error_handlers
 from purlbook.blueprints import BLUEPRINTS
-from purlbook.database import build_engine_url, db
+from purlbook.database import build_engine_url, close_session, db
 from purlbook.dependencies import Dependencies, Mailer, PhotoStorage, PushGateway
 from purlbook.request_logging import register_request_logging
 from purlbook.settings import Settings
@@ -20,6 +20,8 @@ def create_app(
     )
 
     db.init_app(app)
+    # Teardown functions run in reverse order, so this one precedes the extension's.
+    app.teardown_appcontext(close_session)
     register_request_logging(app)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:

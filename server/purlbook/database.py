@@ -1,10 +1,12 @@
 """The SQLAlchemy extension and the declarative base of all models."""
 
+from contextlib import suppress
 from datetime import datetime
 from enum import StrEnum
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, registry
 
 CONSTRAINT_NAMING_CONVENTION = {
@@ -52,3 +54,9 @@ db = SQLAlchemy(
 def build_engine_url(database_url: str) -> URL:
     """Select psycopg2, because SQLAlchemy resolves `postgresql://` to psycopg 3."""
     return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def close_session(_error: BaseException | None) -> None:
+    """End the last transaction. A connection lost here must not discard a finished response."""
+    with suppress(DBAPIError):
+        db.session.close()

@@ -17,6 +17,7 @@ from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.dependencies import get_dependencies
 from purlbook.photos.storage import DiskPhotoStorage
+from tests.support.smtp_server import FakeSmtpServer
 
 
 class IsolatedClient(FlaskClient):
@@ -68,6 +69,12 @@ def create_configured_app(dependencies):
     for app in apps:
         with app.app_context():
             db.engine.dispose()
+
+
+@pytest.fixture
+def smtp_server():
+    with FakeSmtpServer() as server:
+        yield server
 
 
 @pytest.fixture

@@ -1,15 +1,15 @@
-import re
-
 import pytest
+
+from tests.support.mails import get_last_mailed_code
 
 EMAIL = "wren@example.com"
 
 
 @pytest.fixture
-def request_code(visitor_client, dependencies):
+def request_code(visitor_client):
     def request_and_read_code(email=EMAIL):
         visitor_client.post("/auth/code", json={"email": email})
-        return re.search(r"\d{6}", dependencies.mailer.sent_mails[-1].text)[0]
+        return get_last_mailed_code()
 
     return request_and_read_code
 

@@ -8,6 +8,7 @@ import subprocess
 import pytest
 from pydantic import SecretStr
 
+from tests.support.mails import extract_code
 from tests.support.responses import get_error
 from tests.support.smtp_server import FakeSmtpServer
 
@@ -36,12 +37,6 @@ def tls_context(certificate_path, monkeypatch):
 
 
 @pytest.fixture
-def smtp_server():
-    with FakeSmtpServer() as server:
-        yield server
-
-
-@pytest.fixture
 def send_code(create_configured_app):
     def send_code_through(smtp_port, email="wren@example.com", locale="en", **settings):
         client = create_configured_app(smtp_port=smtp_port, **settings).test_client()
@@ -53,7 +48,7 @@ def send_code(create_configured_app):
 def test_mailed_code_signs_in(smtp_server, send_code, verify_code):
     send_code(smtp_server.port)
 
-    code = re.search(r"\d{6}", smtp_server.messages[0].get_content())[0]
+    code = extract_code(smtp_server.messages[0].get_content())
 
     assert verify_code(code).status_code == 200
 

@@ -1,9 +1,10 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import Image, ImageCms
 
 from dev.factories import build_jpeg, create_photo
+from tests.support.exif import build_exif
 from tests.support.requests import post_photo
 from tests.support.responses import get_invalid_fields
 
@@ -18,14 +19,6 @@ def upload_and_download(owner_client):
         return Image.open(BytesIO(response.data))
 
     return get_served_image
-
-
-def build_exif(orientation):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
-    exif[ExifTags.Base.Make] = "Phone maker"
-    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (37.0, 33.0, 59.0)}
-    return exif.tobytes()
 
 
 def build_marked_jpeg(orientation):
