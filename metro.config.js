@@ -1,0 +1,5 @@
+const {getDefaultConfig} = require('expo/metro-config');
+
+const {addSvgTransformer} = require('./metro.svg');
+
+module.exports = addSvgTransformer(getDefaultConfig(__dirname));

@@ -1,0 +1,16 @@
+declare module '@env' {
+  export const API_URL: string | undefined;
+}
+
+declare module '*.svg' {
+  import type {ComponentType} from 'react';
+  import type {SvgProps} from 'react-native-svg';
+
+  const SvgComponent: ComponentType<SvgProps>;
+  export default SvgComponent;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
