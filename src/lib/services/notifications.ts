@@ -1,0 +1,5 @@
+import type {StartAppListening} from '../store/types';
+
+export const registerNotificationListeners = (
+  _startListening: StartAppListening,
+): void => {};

@@ -1,0 +1,78 @@
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+
+import {baseApi} from '../api/baseApi';
+import {createI18n, getDeviceLanguage} from '../i18n/createI18n';
+import type {Platform} from '../platform/types';
+import {Persistor} from '../store/Persistor';
+import {rootReducer, type RootState} from '../store/rootReducer';
+import {
+  appForegrounded,
+  connectivityChanged,
+  selectIsOnline,
+} from '../store/syncSlice';
+import type {AppDispatch, Services} from '../store/types';
+import {registerNotificationListeners} from './notifications';
+import {registerPersistence} from './persistence';
+import {registerPhotoPrefetch} from './photoPrefetch';
+import {registerSessionListeners, restoreSession} from './session';
+import {registerSyncLoop} from './syncLoop';
+
+/** Creates the store and translations. No side effect runs before `startServices`. */
+export const createRuntime = (platform: Platform) => {
+  const i18n = createI18n(getDeviceLanguage(platform.device));
+  const services: Services = {
+    platform,
+    i18n,
+    persistor: new Persistor(platform.storage),
+  };
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+  });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        // Both development checks walk the whole diary on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  const handleConnectivityChange = (isOnline: boolean) => {
+    if (isOnline !== selectIsOnline(store.getState())) {
+      const {onOffline, onOnline} = baseApi.internalActions;
+      store.dispatch(connectivityChanged(isOnline));
+      store.dispatch(isOnline ? onOnline() : onOffline());
+    }
+  };
+
+  /** Restores the session and starts syncing. Returns a function that stops every service. */
+  const startServices = () => {
+    registerPersistence(listeners.startListening);
+    registerSessionListeners(listeners.startListening);
+    registerSyncLoop(listeners.startListening);
+    registerPhotoPrefetch(listeners.startListening);
+    registerNotificationListeners(listeners.startListening);
+    const unsubscribeFromConnectivity = platform.device.onConnectivityChange(
+      handleConnectivityChange,
+    );
+    const unsubscribeFromForeground = platform.device.onForeground(() =>
+      store.dispatch(appForegrounded()),
+    );
+    void store.dispatch(restoreSession());
+
+    return () => {
+      unsubscribeFromConnectivity();
+      unsubscribeFromForeground();
+      listeners.clearListeners();
+      store.dispatch(baseApi.util.resetApiState());
+    };
+  };
+
+  return {store, i18n, startServices};
+};
+
+export type Runtime = ReturnType<typeof createRuntime>;

@@ -1,0 +1,138 @@
+// The units of work of the sync loop. A task resolves to the action that records its result,
+// and rejects if it should be retried.
+import {createSelector, type UnknownAction} from '@reduxjs/toolkit';
+
+import {isNotFoundError, toApiError} from '../api/errors';
+import {api} from '../api/generated';
+import type {Project} from '../domain/diary';
+import {
+  isUploadRejection,
+  isWriteRejection,
+  MAX_UPLOAD_ATTEMPT_COUNT,
+} from '../domain/retryPolicy';
+import type {PendingWrite, RecordWrite, UploadWrite} from '../domain/writes';
+import {
+  projectNotFound,
+  projectsFetched,
+  selectServerEntries,
+  stepsFetched,
+} from '../store/diarySlice';
+import {
+  photoFailed,
+  selectPendingWrites,
+  uploadAttemptFailed,
+  writeConfirmed,
+  writeRejected,
+} from '../store/queueSlice';
+import {selectIsOnline, selectIsRefreshDue} from '../store/syncSlice';
+import type {AppListener} from '../store/types';
+import {uploadPhoto} from './photos';
+import {fetchAllPages, UNCACHED} from './requests';
+import {sendWriteRequest} from './writeRequests';
+
+export type SyncTask = (listener: AppListener) => Promise<UnknownAction>;
+
+const createWriteTask =
+  (write: PendingWrite<RecordWrite>): SyncTask =>
+  async ({dispatch}) => {
+    try {
+      return writeConfirmed({
+        write,
+        ...(await dispatch(sendWriteRequest(write))),
+      });
+    } catch (caughtError) {
+      const error = toApiError(caughtError);
+      const isDeletion =
+        write.kind === 'deleteProject' || write.kind === 'deleteStep';
+      if (isDeletion && isNotFoundError(error)) {
+        return writeConfirmed({write});
+      }
+      if (isWriteRejection(error)) {
+        return writeRejected({write, errorCode: error.code});
+      }
+      throw error;
+    }
+  };
+
+const checkServerHealth = async ({dispatch}: AppListener): Promise<boolean> =>
+  (await dispatch(api.endpoints.getHealth.initiate(undefined, UNCACHED)))
+    .isSuccess;
+
+const createUploadTask =
+  (write: PendingWrite<UploadWrite>): SyncTask =>
+  async listener => {
+    try {
+      await listener.dispatch(uploadPhoto(write.photoId, listener.signal));
+      return writeConfirmed({write});
+    } catch (caughtError) {
+      const error = toApiError(caughtError);
+      if (isUploadRejection(error)) {
+        return photoFailed(write);
+      }
+      // An attempt counts only if the server answers, so a photo never fails for being offline.
+      if (error.status !== 401 && (await checkServerHealth(listener))) {
+        if (write.failureCount + 1 >= MAX_UPLOAD_ATTEMPT_COUNT) {
+          return photoFailed(write);
+        }
+        listener.dispatch(uploadAttemptFailed(write.id));
+      }
+      throw error;
+    }
+  };
+
+const fetchProjects: SyncTask = async ({dispatch}) =>
+  projectsFetched(
+    await fetchAllPages(cursor =>
+      dispatch(
+        api.endpoints.listOwnProjects.initiate({mine: '1', cursor}, UNCACHED),
+      ).unwrap(),
+    ),
+  );
+
+const createStepsFetchTask =
+  (project: Project): SyncTask =>
+  async ({dispatch}) => {
+    try {
+      const steps = await fetchAllPages(cursor =>
+        dispatch(
+          api.endpoints.listSteps.initiate(
+            {projectId: project.id, cursor},
+            UNCACHED,
+          ),
+        ).unwrap(),
+      );
+      return stepsFetched({project, steps});
+    } catch (error) {
+      if (isNotFoundError(error)) {
+        return projectNotFound(project.id);
+      }
+      throw error;
+    }
+  };
+
+/** Writes come first. A fetch runs only on an empty queue, so its result never includes a pending write. */
+export const selectNextSyncTask = createSelector(
+  [
+    selectIsOnline,
+    selectPendingWrites,
+    selectIsRefreshDue,
+    selectServerEntries,
+  ],
+  (isOnline, [write], isRefreshDue, entries): SyncTask | null => {
+    if (!isOnline) {
+      return null;
+    }
+    if (write) {
+      return write.kind === 'uploadPhoto'
+        ? createUploadTask(write)
+        : createWriteTask(write);
+    }
+    if (isRefreshDue) {
+      return fetchProjects;
+    }
+    const staleEntry = Object.values(entries).find(
+      entry => entry.stepsRevision !== entry.project.revision,
+    );
+    return staleEntry ? createStepsFetchTask(staleEntry.project) : null;
+  },
+);

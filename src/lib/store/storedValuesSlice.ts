@@ -1,0 +1,35 @@
+// Small per-user values that exist only on the device. Each has its own storage key.
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+export type StoredValuesState = Record<string, unknown>;
+
+/** Values named with this prefix hold unsaved work, so signing out asks before deleting them. */
+export const DRAFT_PREFIX = 'draft/';
+
+const initialState: StoredValuesState = {};
+
+export const storedValuesSlice = createSlice({
+  name: 'storedValues',
+  initialState,
+  reducers: {
+    /** A `value` of null deletes the stored value. */
+    storedValueChanged: (
+      state,
+      {payload: {name, value}}: PayloadAction<{name: string; value: unknown}>,
+    ) => {
+      if (value === null) {
+        delete state[name];
+      } else {
+        state[name] = value;
+      }
+    },
+  },
+  selectors: {
+    selectStoredValue: (state, name: string) => state[name],
+    selectHasDrafts: state =>
+      Object.keys(state).some(name => name.startsWith(DRAFT_PREFIX)),
+  },
+});
+
+export const {storedValueChanged} = storedValuesSlice.actions;
+export const {selectHasDrafts, selectStoredValue} = storedValuesSlice.selectors;
