@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+
+import type {SheetController} from '../lib/hooks/useSheet';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {Sheet} from './Sheet';
+
+interface ConfirmSheetProps {
+  controller: SheetController;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Called after the sheet has closed. */
+  onConfirm: () => void;
+}
+
+export const ConfirmSheet = ({
+  controller,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+}: ConfirmSheetProps) => {
+  const {t} = useTranslation();
+
+  const buttons = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        onPress={() => controller.close(onConfirm)}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        onPress={controller.close}
+      />
+    </>
+  );
+
+  return (
+    <Sheet controller={controller} title={title} footer={buttons}>
+      <AppText color="textMuted">{message}</AppText>
+    </Sheet>
+  );
+};

@@ -1,0 +1,55 @@
+import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import {Component, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import LoadErrorIllustration from '../../assets/illustrations/load_error.svg';
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+import {Screen} from './Screen';
+
+interface RecoveryScreenProps {
+  onRestart: () => void;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+const RecoveryScreen = ({onRestart}: RecoveryScreenProps) => {
+  const {t} = useTranslation();
+
+  return (
+    <Screen>
+      <EmptyState
+        illustration={LoadErrorIllustration}
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}>
+        <Button
+          label={t('common.crash.restart')}
+          icon={faRotateRight}
+          onPress={onRestart}
+        />
+      </EmptyState>
+    </Screen>
+  );
+};
+
+/** Catches rendering errors. The store lives above it, so pending writes keep syncing. */
+export class ErrorBoundary extends Component<
+  {children: ReactNode},
+  ErrorBoundaryState
+> {
+  state = {hasError: false};
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return {hasError: true};
+  }
+
+  render(): ReactNode {
+    return this.state.hasError ? (
+      <RecoveryScreen onRestart={() => this.setState({hasError: false})} />
+    ) : (
+      this.props.children
+    );
+  }
+}
