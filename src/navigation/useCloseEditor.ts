@@ -1,0 +1,19 @@
+import {
+  CommonActions,
+  type NavigationAction,
+  useNavigation,
+} from '@react-navigation/native';
+
+/** Whether `action` comes from `useCloseEditor`. */
+export const isCloseAfterSave = (action: NavigationAction): boolean =>
+  'isAfterSave' in action;
+
+/** Returns a function that leaves an `EditorScreen`, by default backwards, without asking about changes. */
+export const useCloseEditor = (): ((action?: NavigationAction) => void) => {
+  const navigation = useNavigation();
+
+  return (action = CommonActions.goBack()) => {
+    const markedAction = {...action, isAfterSave: true};
+    navigation.dispatch(markedAction);
+  };
+};

@@ -1,0 +1,2 @@
+/** Opens the report of a tapped notification. */
+export const useNotificationRouting = (): void => {};

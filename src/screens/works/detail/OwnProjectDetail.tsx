@@ -1,0 +1,110 @@
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
+import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import {faHashtag} from '@fortawesome/free-solid-svg-icons/faHashtag';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {AppRefreshControl} from '../../../components/AppRefreshControl';
+import {AppText} from '../../../components/AppText';
+import {BottomBar} from '../../../components/BottomBar';
+import {Button} from '../../../components/Button';
+import type {HeroButtonVariant} from '../../../components/HeroHeader';
+import {IconButton} from '../../../components/IconButton';
+import {Screen} from '../../../components/Screen';
+import type {DiaryEntry, Step} from '../../../lib/domain/diary';
+import {useSheet} from '../../../lib/hooks/useSheet';
+import {sizes, spacing} from '../../../styles/tokens';
+import {SyncBanners} from '../SyncBanners';
+import {useDiaryRefresh} from '../useDiaryRefresh';
+import {OwnProjectOverview} from './OwnProjectOverview';
+import {OwnTimelineStep} from './OwnTimelineStep';
+import {ProjectMenu} from './ProjectMenu';
+import {ProjectTimeline} from './ProjectTimeline';
+import {StepMenu} from './StepMenu';
+
+interface OwnProjectDetailProps {
+  entry: DiaryEntry;
+}
+
+export const OwnProjectDetail = ({entry}: OwnProjectDetailProps) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const refresh = useDiaryRefresh();
+  const projectMenu = useSheet();
+  const stepMenu = useSheet<Step>();
+  const {project, steps} = entry;
+  const projectId = project.id;
+
+  const renderHeaderActions = (variant: HeroButtonVariant) => (
+    <>
+      <IconButton
+        icon={faPen}
+        iconSize={16}
+        variant={variant}
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('ProjectEditor', {projectId})}
+      />
+      <IconButton
+        icon={faEllipsis}
+        variant={variant}
+        label={t('works.detail.options')}
+        onPress={projectMenu.open}
+      />
+    </>
+  );
+
+  const emptyTimeline = (
+    <AppText color="textMuted" style={styles.emptyTimeline}>
+      {t(
+        project.stepCount === 0
+          ? 'works.detail.noSteps'
+          : 'works.detail.stepsNotLoaded',
+      )}
+    </AppText>
+  );
+
+  return (
+    <Screen isFullBleed>
+      <ProjectTimeline
+        project={project}
+        steps={steps}
+        renderHeaderActions={renderHeaderActions}
+        renderStep={stepProps => (
+          <OwnTimelineStep {...stepProps} onMenuPress={stepMenu.open} />
+        )}
+        ListEmptyComponent={emptyTimeline}
+        refreshControl={<AppRefreshControl {...refresh} />}>
+        <OwnProjectOverview project={project} />
+      </ProjectTimeline>
+      <SyncBanners />
+      <BottomBar>
+        <Button
+          label={t('works.detail.countRows')}
+          icon={faHashtag}
+          variant="secondary"
+          onPress={() => navigation.navigate('RowCounter', {projectId})}
+          style={styles.secondaryAction}
+        />
+        <Button
+          label={t('works.step.add')}
+          icon={faCamera}
+          onPress={() => navigation.navigate('StepEditor', {projectId})}
+          style={styles.primaryAction}
+        />
+      </BottomBar>
+      <ProjectMenu controller={projectMenu} entry={entry} />
+      <StepMenu controller={stepMenu} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  emptyTimeline: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.tiny,
+  },
+  secondaryAction: {flexGrow: 1, paddingHorizontal: spacing.large},
+  primaryAction: {flexGrow: 4, paddingHorizontal: spacing.large},
+});

@@ -1,0 +1,74 @@
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {ListCard} from '../../../components/Card';
+import {TILE_STYLE} from '../../../components/IconTile';
+import {ListRow} from '../../../components/ListRow';
+import {YarnSwatch} from '../../../components/YarnSwatch';
+import type {Yarn} from '../../../lib/domain/diary';
+import {useFormatters} from '../../../lib/hooks/useFormatters';
+import {useSheet} from '../../../lib/hooks/useSheet';
+import {formatYarnName} from '../../../lib/i18n/formatters';
+import {FormSection} from './FormSection';
+import {PROJECT_LIMITS, type ProjectSectionProps} from './projectForm';
+import {YarnSheet} from './YarnSheet';
+
+export const YarnSection = ({form: {control}}: ProjectSectionProps) => {
+  const {t} = useTranslation();
+  const {formatYarnDetails} = useFormatters();
+  const {value: yarns, onChange: setYarns} = useController({
+    control,
+    name: 'yarns',
+  }).field;
+  // The payload is the index of the edited yarn; `yarns.length` adds one.
+  const sheet = useSheet<number>();
+  const editedIndex = sheet.payload;
+
+  const replaceYarn = (index: number, replacements: Yarn[]) =>
+    setYarns([
+      ...yarns.slice(0, index),
+      ...replacements,
+      ...yarns.slice(index + 1),
+    ]);
+
+  return (
+    <FormSection title={t('knitting.yarn')}>
+      <ListCard>
+        {yarns.map((yarn, index) => (
+          <ListRow
+            key={index}
+            leading={
+              <YarnSwatch
+                colorFamily={yarn.colorFamily}
+                colorHex={yarn.colorHex}
+                style={TILE_STYLE}
+              />
+            }
+            title={formatYarnName(yarn)}
+            subtitle={formatYarnDetails(yarn)}
+            onPress={() => sheet.open(index)}
+          />
+        ))}
+        {yarns.length < PROJECT_LIMITS.yarns.maxItems ? (
+          <ListRow
+            icon={faPlus}
+            title={t('works.yarn.add')}
+            trailing={null}
+            onPress={() => sheet.open(yarns.length)}
+          />
+        ) : (
+          <ListRow title={t('works.yarn.limit', PROJECT_LIMITS.yarns)} />
+        )}
+      </ListCard>
+      {editedIndex !== undefined && (
+        <YarnSheet
+          controller={sheet}
+          yarn={yarns[editedIndex]}
+          onSave={yarn => replaceYarn(editedIndex, [yarn])}
+          onRemove={() => replaceYarn(editedIndex, [])}
+        />
+      )}
+    </FormSection>
+  );
+};

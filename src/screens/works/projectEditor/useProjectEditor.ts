@@ -1,0 +1,117 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {StackActions} from '@react-navigation/native';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
+import {v4 as createUuid} from 'uuid';
+
+import {getChangedFields} from '../../../lib/domain/changedFields';
+import {useDiaryWrite} from '../../../lib/hooks/useDiaryWrite';
+import {usePhotoPicker} from '../../../lib/hooks/usePhotoPicker';
+import {useToast} from '../../../lib/hooks/useToast';
+import {createProject, updateProject} from '../../../lib/services/diaryWrites';
+import {
+  selectDiaryEntry,
+  selectFailedPhotoIds,
+} from '../../../lib/store/diarySelectors';
+import {selectRejectedWrites} from '../../../lib/store/queueSlice';
+import type {RootState} from '../../../lib/store/rootReducer';
+import type {RootStackParamList} from '../../../navigation/types';
+import {useCloseEditor} from '../../../navigation/useCloseEditor';
+import {
+  createProjectSchema,
+  getNewProjectFields,
+  getTemplateFields,
+  toProjectFormValues,
+} from './projectForm';
+
+const readInitialState = (
+  state: RootState,
+  params: RootStackParamList['ProjectEditor'],
+) => {
+  const findProject = (projectId: string | undefined) =>
+    projectId ? selectDiaryEntry(state, projectId)?.project : undefined;
+  const project = findProject(params.projectId);
+  const template = findProject(params.templateProjectId);
+  const rejectedWrite = selectRejectedWrites(state).find(
+    ({id}) => id === params.rejectedWriteId,
+  );
+  const isProjectWrite =
+    rejectedWrite?.kind === 'createProject' ||
+    rejectedWrite?.kind === 'updateProject';
+  const failedPhotoIds = selectFailedPhotoIds(state, project?.id);
+
+  const fields = {
+    ...(project ?? getNewProjectFields()),
+    ...(template && getTemplateFields(template)),
+    // Saving uploads a failed pattern photo again, unless the knitter replaces or removes it.
+    patternPhotoId: failedPhotoIds.at(-1) ?? project?.patternPhotoId ?? null,
+    ...(isProjectWrite && rejectedWrite.fields),
+  };
+  return {project, fields, failedPhotoIds};
+};
+
+export const useProjectEditor = (
+  params: RootStackParamList['ProjectEditor'],
+) => {
+  const {t} = useTranslation();
+  const store = useStore<RootState>();
+  const saveWrite = useDiaryWrite();
+  const showToast = useToast();
+  const closeEditor = useCloseEditor();
+  // Changes are relative to the project as it was opened, so a sync meanwhile is not overwritten.
+  const [initialState] = useState(() =>
+    readInitialState(store.getState(), params),
+  );
+  const {project} = initialState;
+
+  const form = useForm({
+    defaultValues: toProjectFormValues(initialState.fields),
+    resolver: zodResolver(createProjectSchema(t)),
+  });
+  const picker = usePhotoPicker({
+    onPick: photoId =>
+      form.setValue('patternPhotoId', photoId, {shouldDirty: true}),
+  });
+
+  const saveProject = form.handleSubmit(
+    async fields => {
+      const resolutions = {
+        resolvedWriteId: params.rejectedWriteId,
+        resolvedPhotoIds: initialState.failedPhotoIds,
+      };
+      if (project) {
+        if (
+          await saveWrite(
+            updateProject(
+              project.id,
+              getChangedFields(project, fields),
+              resolutions,
+            ),
+          )
+        ) {
+          closeEditor();
+        }
+        return;
+      }
+
+      // A rejected project keeps its id, which its rejected steps refer to.
+      const projectId = params.projectId ?? createUuid();
+      if (
+        await saveWrite(
+          createProject(
+            projectId,
+            {...fields, coverPhotoId: null},
+            resolutions,
+          ),
+        )
+      ) {
+        closeEditor(StackActions.replace('ProjectDetail', {projectId}));
+      }
+    },
+    () => showToast(t('common.validation.summary')),
+  );
+
+  return {form, picker, isNewProject: !project, saveProject};
+};
