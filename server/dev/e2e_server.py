@@ -25,10 +25,14 @@ from purlbook.request_logging import configure_logging
 def build_preview_blueprint(preview_directory: Path) -> Blueprint:
     blueprint = Blueprint("preview", __name__)
 
-    @blueprint.get("/")
     @blueprint.get("/<any(_expo, assets):directory>/<path:name>")
-    def get_preview_file(directory: str = ".", name: str = "index.html") -> Response:
+    def get_preview_asset(directory: str, name: str) -> Response:
         return send_from_directory(preview_directory / directory, name)
+
+    @blueprint.get("/")
+    @blueprint.get("/<path:_screen_path>")
+    def get_preview_page(_screen_path: str = "") -> Response:
+        return send_from_directory(preview_directory, "index.html")
 
     return blueprint
 

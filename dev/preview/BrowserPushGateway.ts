@@ -1,0 +1,3 @@
+import {FakePushGateway} from '../fakes/FakePushGateway';
+
+export class BrowserPushGateway extends FakePushGateway {}
