@@ -73,6 +73,8 @@ def define_operation(
         @wraps(view)
         def handle_request(**path_parameters: object) -> Response:
             request.max_content_length = max_body_bytes
+            # A response to a partly read request can reset the connection, and so hide a 401.
+            request.get_data()
             authenticate_request(auth)
             inputs = {name: parse_input(name, schema) for name, schema in input_schemas.items()}
             return build_response(view(**path_parameters, **inputs), status_code)

@@ -78,6 +78,7 @@ def verify_code(body: VerifyRequest) -> tuple[str, User]:
     if body.time_zone in TIME_ZONE_NAMES:
         user.time_zone = body.time_zone
     db.session.flush()
+    db.session.refresh(user)
     return create_session(user), user
 
 

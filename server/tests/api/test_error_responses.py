@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 from sqlalchemy import text
 
@@ -38,6 +40,14 @@ def test_body_over_one_megabyte_is_rejected(owner_client):
     response = post_project(owner_client, notes="k" * 1024 * 1024)
 
     assert get_error(response) == (413, "request_too_large")
+
+
+def test_body_is_read_before_unauthorized_response(visitor_client):
+    body = BytesIO(bytes(200_000))
+
+    response = visitor_client.post("/photos", input_stream=body)
+
+    assert (response.status_code, body.tell()) == (401, 200_000)
 
 
 def test_error_names_at_most_50_fields(owner_client):
