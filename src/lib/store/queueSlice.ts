@@ -29,6 +29,8 @@ export interface WriteBatch {
   resolvedPhotoIds?: string[];
   /** The rejected write whose content `writes` replace. */
   resolvedWriteId?: string;
+  /** Stored values that change together with `writes`. Null deletes a value. */
+  storedValues?: Record<string, unknown>;
 }
 
 /** The records in the response to `write`. An upload or a deletion may return none. */

@@ -1,12 +1,26 @@
 // Small per-user values that exist only on the device. Each has its own storage key.
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {writesEnqueued} from './queueSlice';
+
 export type StoredValuesState = Record<string, unknown>;
 
 /** Values named with this prefix hold unsaved work, so signing out asks before deleting them. */
 export const DRAFT_PREFIX = 'draft/';
 
 const initialState: StoredValuesState = {};
+
+const setStoredValue = (
+  state: StoredValuesState,
+  name: string,
+  value: unknown,
+): void => {
+  if (value === null) {
+    delete state[name];
+  } else {
+    state[name] = value;
+  }
+};
 
 export const storedValuesSlice = createSlice({
   name: 'storedValues',
@@ -17,12 +31,15 @@ export const storedValuesSlice = createSlice({
       state,
       {payload: {name, value}}: PayloadAction<{name: string; value: unknown}>,
     ) => {
-      if (value === null) {
-        delete state[name];
-      } else {
-        state[name] = value;
-      }
+      setStoredValue(state, name, value);
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(writesEnqueued, (state, {payload: {storedValues = {}}}) => {
+      Object.entries(storedValues).forEach(([name, value]) =>
+        setStoredValue(state, name, value),
+      );
+    });
   },
   selectors: {
     selectStoredValue: (state, name: string) => state[name],
