@@ -1,0 +1,20 @@
+import NativeImageResizer from '@bam.tech/react-native-image-resizer';
+
+import type {ImageResizer} from '../types';
+
+export const imageResizer: ImageResizer = {
+  async resizeToJpeg(uri, {maxSidePixels, quality}) {
+    const resizedImage = await NativeImageResizer.createResizedImage(
+      uri,
+      maxSidePixels,
+      maxSidePixels,
+      'JPEG',
+      Math.round(quality * 100),
+      /* rotation */ 0,
+      /* outputPath */ null,
+      /* keepMeta */ false,
+      {mode: 'contain', onlyScaleDown: true},
+    );
+    return resizedImage.uri;
+  },
+};
