@@ -32,8 +32,6 @@ def build_image(photo: Photo, caption: str = "", alt_text: str = "") -> JsonObje
     return {
         "type": "image",
         "photoId": str(photo.id),
-        "width": photo.width,
-        "height": photo.height,
         "caption": caption,
         "altText": alt_text,
     }

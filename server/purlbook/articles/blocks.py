@@ -20,7 +20,12 @@ MAX_URL_LENGTH = 2000
 
 Line = Annotated[str, Field(max_length=MAX_SHORT_TEXT_LENGTH), SINGLE_LINE]
 Sentence = Annotated[str, Field(max_length=MAX_SENTENCE_LENGTH), SINGLE_LINE]
-PixelCount = Annotated[int, Field(ge=1, le=100_000)]
+# Not trimmed, because the spaces between adjacent spans belong to the text.
+SpanText = Annotated[
+    str,
+    Field(max_length=MAX_RICH_TEXT_LENGTH),
+    AfterValidator(lambda text: text.replace("\x00", "")),
+]
 
 
 def validate_encoded_length(url: AnyUrl) -> AnyUrl:
@@ -31,15 +36,16 @@ def validate_encoded_length(url: AnyUrl) -> AnyUrl:
 
 
 HttpsUrl = Annotated[
-    AnyUrl, UrlConstraints(allowed_schemes=["https"]), AfterValidator(validate_encoded_length)
+    AnyUrl,
+    UrlConstraints(allowed_schemes=["https"], max_length=MAX_URL_LENGTH),
+    AfterValidator(validate_encoded_length),
 ]
 
 
 class TextSpan(ApiModel):
     """A run of text with one format."""
 
-    # Not trimmed, because the spaces between adjacent spans belong to the text.
-    text: Annotated[str, AfterValidator(lambda text: text.replace("\x00", ""))]
+    text: SpanText
     is_bold: bool
     is_italic: bool
     url: HttpsUrl | None
@@ -78,12 +84,8 @@ class HeadingBlock(ApiModel):
 
 
 class ImageBlock(ApiModel):
-    """`width` and `height` reserve the photo's space in the page before it loads."""
-
     type: Literal["image"]
     photo_id: UUID
-    width: PixelCount
-    height: PixelCount
     caption: Sentence
     alt_text: Sentence
 

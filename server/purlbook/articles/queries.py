@@ -1,10 +1,10 @@
-"""Reads articles as response schemas, one SQL statement per call."""
+"""Reads articles as response schemas."""
 
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import select, tuple_
-from sqlalchemy.orm import defer, joinedload
+from sqlalchemy.orm import defer, joinedload, selectinload
 
 from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
 from purlbook.api.schemas import UtcTimestamp
@@ -24,7 +24,11 @@ SUMMARY_QUERY = (
 
 
 def get_article(viewer: User | None, article_id: UUID) -> ArticleResponse:
-    query = select(Article).where(Article.id == article_id).options(joinedload(Article.author))
+    query = (
+        select(Article)
+        .where(Article.id == article_id)
+        .options(joinedload(Article.author), selectinload(Article.photos))
+    )
     if viewer is None or viewer.role != Role.EDITOR:
         query = query.where(Article.published)
 

@@ -8,6 +8,7 @@ from purlbook.api.pagination import PageQuery
 from purlbook.api.schemas import EMPTY_AS_NONE, SINGLE_LINE, ApiModel, Page, define_omittable_field
 from purlbook.articles.blocks import ArticleBlock
 from purlbook.models.enums import ArticleKind
+from purlbook.photos.schemas import PhotoResponse
 from purlbook.users.schemas import UserSummary
 
 MAX_QUERY_LENGTH = 100
@@ -57,6 +58,7 @@ class ArticleSummary(ApiModel):
 class ArticleResponse(ArticleSummary):
     author: UserSummary | None = Field(description="Null once the author's account is deleted.")
     body_json: list[ArticleBlock]
+    photos: list[PhotoResponse] = Field(description="Their sizes reserve space in the page.")
     related_pattern: str | None
     revision: int
 

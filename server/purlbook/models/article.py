@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from purlbook.database import Base
 from purlbook.models.columns import CurrentTimestamp, UuidPrimaryKey
 from purlbook.models.enums import ArticleKind
+from purlbook.models.photo import Photo
 from purlbook.models.user import User
 
 
@@ -52,3 +53,6 @@ class Article(Base):
     reading_minutes: Mapped[int] = mapped_column(server_default="1")
 
     author: Mapped[User | None] = relationship(lazy="raise")
+    photos: Mapped[list[Photo]] = relationship(
+        lazy="raise", foreign_keys=Photo.article_id, order_by=Photo.position, viewonly=True
+    )

@@ -4,7 +4,15 @@ from dev.article_factories import (
     create_draft,
     create_published_article,
 )
-from dev.factories import create_photo
+from dev.factories import build_jpeg, create_photo
+
+
+def test_article_lists_sizes_of_its_photos(editor, post_article):
+    blocks = [build_image(create_photo(editor, build_jpeg(size=(60, 80))))]
+
+    photos = post_article(bodyJson=blocks).json["photos"]
+
+    assert [(photo["width"], photo["height"]) for photo in photos] == [(60, 80)]
 
 
 def test_replacing_cover_deletes_previous_cover(editor, editor_client, patch_article):

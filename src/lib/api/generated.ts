@@ -566,8 +566,6 @@ export type HeadingBlock = {
 export type ImageBlock = {
   type: "image";
   photoId: string;
-  width: number;
-  height: number;
   caption: string;
   altText: string;
 };
@@ -612,6 +610,12 @@ export type QuoteBlock = {
   text: string;
   attribution: string;
 };
+export type PhotoResponse = {
+  id: string;
+  status: "ready";
+  width: number;
+  height: number;
+};
 export type ArticleResponse = {
   id: string;
   title: string;
@@ -647,6 +651,8 @@ export type ArticleResponse = {
         type: "quote";
       } & QuoteBlock)
   )[];
+  /** Their sizes reserve space in the page. */
+  photos: PhotoResponse[];
   relatedPattern: string | null;
   revision: number;
 };
@@ -962,12 +968,6 @@ export type NotificationResponse = {
 export type NotificationPage = {
   items: NotificationResponse[];
   nextCursor: string | null;
-};
-export type PhotoResponse = {
-  id: string;
-  status: "ready";
-  width: number;
-  height: number;
 };
 export type PhotoUploadRequest = {
   clientId?: string;

@@ -19,12 +19,7 @@ export const limits = {
   },
   FlagCreateRequest: {note: {maxLength: 200}},
   HeadingBlock: {text: {maxLength: 200}},
-  ImageBlock: {
-    width: {minimum: 1, maximum: 100000},
-    height: {minimum: 1, maximum: 100000},
-    caption: {maxLength: 500},
-    altText: {maxLength: 500},
-  },
+  ImageBlock: {caption: {maxLength: 500}, altText: {maxLength: 500}},
   ListBlock: {items: {maxItems: 50}},
   NeedleInput: {sizeMm: {minimum: 1.5, maximum: 25}},
   ParagraphBlock: {spans: {maxItems: 200}},
@@ -76,7 +71,7 @@ export const limits = {
     photoIds: {maxItems: 6},
   },
   SuggestionQuery: {q: {maxLength: 100}},
-  TextSpan: {url: {minLength: 1}},
+  TextSpan: {text: {maxLength: 5000}, url: {minLength: 1, maxLength: 2000}},
   UserUpdateRequest: {
     nickname: {minLength: 2, maxLength: 20},
     pushToken: {maxLength: 200},
