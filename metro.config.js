@@ -1,5 +1,6 @@
 const {getDefaultConfig} = require('expo/metro-config');
 
+const {applyApiUrl} = require('./metro.apiUrl');
 const {addSvgTransformer} = require('./metro.svg');
 
-module.exports = addSvgTransformer(getDefaultConfig(__dirname));
+module.exports = applyApiUrl(addSvgTransformer(getDefaultConfig(__dirname)));

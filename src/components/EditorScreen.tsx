@@ -85,6 +85,7 @@ export const EditorScreen = ({
       <NavigationHeader
         title={title}
         leading={cancelButton}
+        sideWidth={96}
         actions={
           <Button
             label={t('common.save')}

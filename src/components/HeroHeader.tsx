@@ -54,6 +54,7 @@ export const HeroHeader = ({
         title={isCollapsed ? title : undefined}
         leading={<BackButton variant={variant} />}
         actions={renderActions?.(variant)}
+        sideWidth={2 * (sizes.touchTarget + spacing.tiny)}
         style={!isCollapsed && styles.floatingButtons}
       />
     </View>

@@ -13,6 +13,8 @@ interface NavigationHeaderProps {
   /** Replaces the back button. */
   leading?: ReactNode;
   actions?: ReactNode;
+  /** The width to keep clear on either side of the title. The default fits one icon button. */
+  sideWidth?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,11 +36,12 @@ export const NavigationHeader = ({
   title,
   leading = <BackButton />,
   actions,
+  sideWidth = sizes.touchTarget + spacing.small,
   style,
 }: NavigationHeaderProps) => (
   <View style={[styles.header, style]}>
     {title ? (
-      <View style={styles.titleFrame}>
+      <View style={[styles.titleFrame, {left: sideWidth, right: sideWidth}]}>
         <AppText
           role="heading"
           variant="bodyStrong"
@@ -63,7 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.tiny,
     pointerEvents: 'box-none',
   },
-  // Centered on the screen, with room for two buttons on either side.
-  titleFrame: {position: 'absolute', left: 104, right: 104},
+  titleFrame: {position: 'absolute'},
   actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
 });

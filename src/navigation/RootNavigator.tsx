@@ -17,6 +17,7 @@ import {ProfileEditorScreen} from '../screens/auth/ProfileEditorScreen';
 import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ArticleEditorScreen} from '../screens/editorial/ArticleEditorScreen';
+import {ArticlePreviewScreen} from '../screens/editorial/ArticlePreviewScreen';
 import {EditorAreaScreen} from '../screens/editorial/EditorAreaScreen';
 import {PopularProjectsScreen} from '../screens/explore/PopularProjectsScreen';
 import {KnitterScreen} from '../screens/feed/KnitterScreen';
@@ -144,6 +145,10 @@ export const RootNavigator = () => {
         {isEditor && (
           <>
             <Stack.Screen name="EditorArea" component={EditorAreaScreen} />
+            <Stack.Screen
+              name="ArticlePreview"
+              component={ArticlePreviewScreen}
+            />
             <Stack.Screen
               name="ArticleEditor"
               component={ArticleEditorScreen}

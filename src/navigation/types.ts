@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {
+  ArticleResponse,
   ColorFamily,
   ProjectStatus,
   YarnWeight,
@@ -67,6 +68,12 @@ export type RootStackParamList = {
   ArticleDetail: {articleId: string};
   EditorArea: undefined;
   ArticleEditor: {articleId?: string};
+  ArticlePreview: {
+    article: Pick<
+      ArticleResponse,
+      'title' | 'kind' | 'coverPhotoId' | 'bodyJson' | 'relatedPattern'
+    >;
+  };
 
   Report: {weekStart: CalendarDate};
   ReportHistory: undefined;

@@ -35,6 +35,10 @@
       [aria-modal] * {
         outline: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       .notification {
         position: fixed;
         z-index: 100000;

@@ -9,8 +9,10 @@ import {
   photoImported,
   selectLocalPhotoUri,
 } from '../store/localPhotosSlice';
-import {listReferencedPhotoIds, type QueueState} from '../store/queueSlice';
+import {listReferencedPhotoIds} from '../store/queueSlice';
+import type {RootState} from '../store/rootReducer';
 import {selectStorageScope, selectToken} from '../store/sessionSlice';
+import {listDraftPhotoIds} from '../store/storedValuesSlice';
 import type {AppThunk} from '../store/types';
 
 const UPLOAD_FORMAT: ResizeOptions = {maxSidePixels: 2048, quality: 0.8};
@@ -64,14 +66,17 @@ export const uploadPhoto =
     }
   };
 
-/** Deletes the user's photo files that `queue` does not refer to, and resolves to the others. */
+/** Deletes the user's photo files that no write or draft refers to, and resolves to the others. */
 export const loadLocalPhotos = async (
   photoFiles: PhotoFiles,
   userId: string,
-  queue: QueueState,
+  {queue, storedValues}: Pick<RootState, 'queue' | 'storedValues'>,
 ): Promise<LocalPhotosState> => {
   const uriByPhotoId = await photoFiles.listFiles(userId);
-  const referencedPhotos = pick(uriByPhotoId, listReferencedPhotoIds(queue));
+  const referencedPhotos = pick(uriByPhotoId, [
+    ...listReferencedPhotoIds(queue),
+    ...listDraftPhotoIds(storedValues),
+  ]);
   const unreferencedIds = Object.keys(uriByPhotoId).filter(
     photoId => !(photoId in referencedPhotos),
   );

@@ -34,7 +34,7 @@ const startSession =
         scope,
       );
       const localPhotos = user
-        ? await loadLocalPhotos(platform.photoFiles, user.id, slices.queue)
+        ? await loadLocalPhotos(platform.photoFiles, user.id, slices)
         : {};
       const token = credentials?.token ?? null;
 

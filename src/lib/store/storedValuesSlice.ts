@@ -10,6 +10,11 @@ export const DRAFT_PREFIX = 'draft/';
 
 const initialState: StoredValuesState = {};
 
+const listDrafts = (state: StoredValuesState): unknown[] =>
+  Object.keys(state)
+    .filter(name => name.startsWith(DRAFT_PREFIX))
+    .map(name => state[name]);
+
 const setStoredValue = (
   state: StoredValuesState,
   name: string,
@@ -43,10 +48,15 @@ export const storedValuesSlice = createSlice({
   },
   selectors: {
     selectStoredValue: (state, name: string) => state[name],
-    selectHasDrafts: state =>
-      Object.keys(state).some(name => name.startsWith(DRAFT_PREFIX)),
+    selectHasDrafts: state => listDrafts(state).length > 0,
   },
 });
+
+/** Lists the `photoIds` of all drafts, whose files must stay on the device. */
+export const listDraftPhotoIds = (state: StoredValuesState): string[] =>
+  listDrafts(state).flatMap(
+    draft => (draft as {photoIds?: string[]}).photoIds ?? [],
+  );
 
 export const {storedValueChanged} = storedValuesSlice.actions;
 export const {selectHasDrafts, selectStoredValue} = storedValuesSlice.selectors;
