@@ -7,6 +7,7 @@ import type {
   UserSummary,
 } from '../../src/lib/api/generated';
 import type {Project, Step, Yarn} from '../../src/lib/domain/diary';
+import type {ProjectFields, StepFields} from '../../src/lib/domain/writes';
 
 const CREATION_TIME = '2026-03-02T10:00:00Z';
 
@@ -47,6 +48,31 @@ export const buildYarn = (fields: Partial<Yarn> = {}): Yarn => ({
   ...fields,
 });
 
+export const buildProjectFields = (
+  fields: Partial<ProjectFields> = {},
+): ProjectFields => ({
+  title: 'Cable Hat',
+  status: 'in_progress',
+  startDate: null,
+  endDate: null,
+  coverPhotoId: null,
+  patternName: null,
+  patternDesigner: null,
+  patternSource: null,
+  patternPhotoId: null,
+  garmentSize: null,
+  gauge: null,
+  yarns: [],
+  needles: [],
+  progressMode: 'percent',
+  progressPercent: 0,
+  rowsDone: 0,
+  rowsTotal: null,
+  visibility: 'private',
+  notes: null,
+  ...fields,
+});
+
 const buildProjectSummary = (owner: UserSummary) => ({
   id: createUuid(),
   owner,
@@ -77,26 +103,14 @@ export const buildProject = (fields: Partial<Project> = {}): Project => {
     fields.owner ??
     buildUserSummary({id: 'current-user', nickname: 'wrenwool'});
   return {
+    ...buildProjectFields(),
     ...buildProjectSummary(owner),
     ownerId: owner.id,
-    startDate: null,
-    endDate: null,
-    coverPhotoId: null,
     newestPhotoId: null,
-    patternSource: null,
-    patternPhotoId: null,
-    garmentSize: null,
-    gauge: null,
-    needles: [],
-    progressMode: 'percent',
-    rowsDone: 0,
-    rowsTotal: null,
     restartCount: 0,
     stepCount: 0,
-    visibility: 'private',
     hidden: false,
     hiddenReasons: [],
-    notes: null,
     revision: 1,
     createdAt: CREATION_TIME,
     updatedAt: CREATION_TIME,
@@ -117,5 +131,17 @@ export const buildStep = (
   photoIds: [],
   restartCount: 0,
   createdAt: CREATION_TIME,
+  ...fields,
+});
+
+export const buildStepFields = (
+  fields: Partial<StepFields> = {},
+): StepFields => ({
+  date: '2026-03-02',
+  note: null,
+  rowsAdded: null,
+  progressAfter: null,
+  confirmLowerProgress: false,
+  photoIds: [],
   ...fields,
 });

@@ -24,7 +24,8 @@ import type {FakeHandler} from '../fakes/FakeServer';
 import {buildPage, buildUser} from './exampleData';
 
 interface RouteOptions {
-  initialRoute?: keyof RootStackParamList | keyof TabParamList;
+  /** Null leaves the first screen to the app. */
+  initialRoute?: keyof RootStackParamList | keyof TabParamList | null;
   params?: object;
 }
 
