@@ -1,0 +1,5 @@
+import {api} from './generated';
+
+export const exploreApi = api.enhanceEndpoints({
+  endpoints: {getTrends: {providesTags: ['Community']}},
+});
