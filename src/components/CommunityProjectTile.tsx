@@ -17,7 +17,7 @@ interface CommunityProjectTileProps {
   caption?: string;
 }
 
-const TILE_GAP = spacing.medium;
+export const TILE_GAP = spacing.medium;
 
 /** The `contentContainerStyle` of a list of tiles with `numColumns={2}`. */
 export const TILE_GRID_STYLE = {

@@ -1,5 +1,7 @@
 import {selectUser} from '../store/sessionSlice';
 import {useAppSelector} from './store';
 
-export const useIsCurrentUser = (userId: string): boolean =>
-  useAppSelector(state => selectUser(state)?.id === userId);
+export const useIsCurrentUser = (userId: string | undefined): boolean =>
+  useAppSelector(
+    state => userId !== undefined && selectUser(state)?.id === userId,
+  );

@@ -1,0 +1,82 @@
+import isEmpty from 'lodash/isEmpty';
+import {useEffect, useMemo, useState} from 'react';
+
+import {loadNextPage, type Paging} from '../../components/PagingFooter';
+import {useFeedPagesInfiniteQuery} from '../../lib/api/feedApi';
+import type {FeedPage} from '../../lib/api/generated';
+import {useAppSelector} from '../../lib/hooks/store';
+import {useOfflineCopy} from '../../lib/hooks/useOfflineCopy';
+import {selectIsSignedIn} from '../../lib/store/sessionSlice';
+import type {FeedParams} from '../../navigation/types';
+
+export interface Feed {
+  /** Undefined while the first page loads, and if it fails without an offline copy. */
+  pages: FeedPage[] | undefined;
+  hasFailed: boolean;
+  /** When `pages` were loaded, if they are shown in place of a failed request. */
+  savedAt: string | undefined;
+  paging: Paging;
+  /** Reloads from the first page. */
+  refresh: () => PromiseLike<unknown>;
+}
+
+/**
+ * Signing in resets every query. This returns the pages that the visitor had until as many have
+ * loaded again, so that the list keeps its scroll position.
+ */
+const usePagesAcrossSignIn = (
+  params: FeedParams,
+  pages: FeedPage[] | undefined,
+  paging: Paging,
+): FeedPage[] | undefined => {
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const [visitorFeed, setVisitorFeed] = useState<{
+    params: FeedParams;
+    pages: FeedPage[];
+  }>();
+
+  const isReloading =
+    isSignedIn &&
+    visitorFeed?.params === params &&
+    !paging.isError &&
+    (!pages || (paging.hasNextPage && pages.length < visitorFeed.pages.length));
+
+  if (!isSignedIn && pages && pages !== visitorFeed?.pages) {
+    setVisitorFeed({params, pages});
+  }
+  if (isSignedIn && visitorFeed && !isReloading) {
+    setVisitorFeed(undefined);
+  }
+
+  useEffect(() => {
+    if (isReloading) {
+      loadNextPage(paging);
+    }
+  }, [isReloading, paging]);
+
+  return isReloading ? visitorFeed.pages : pages;
+};
+
+export const useFeed = (params: FeedParams): Feed => {
+  const result = useFeedPagesInfiniteQuery(params);
+  const loadedPages = result.currentData?.pages;
+  const pages = usePagesAcrossSignIn(params, loadedPages, result);
+  const {copy, isReading} = useOfflineCopy(
+    isEmpty(params) ? 'feed' : null,
+    loadedPages?.[0],
+    result.error,
+  );
+  const copiedPages = useMemo(() => (copy ? [copy.data] : undefined), [copy]);
+
+  const hasRefreshFailed = result.isError && !result.isFetchNextPageError;
+  return {
+    pages: pages ?? copiedPages,
+    hasFailed: result.isError && !isReading,
+    savedAt:
+      hasRefreshFailed && result.fulfilledTimeStamp
+        ? new Date(result.fulfilledTimeStamp).toISOString()
+        : copy?.savedAt,
+    paging: result,
+    refresh: () => result.refetch({refetchCachedPages: false}),
+  };
+};
