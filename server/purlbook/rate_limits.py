@@ -20,10 +20,14 @@ class RateLimit:
     window: timedelta
 
 
+def compute_key_hash(limit: RateLimit, subject: object) -> str:
+    return compute_keyed_hash(f"{limit.name}:{subject}")
+
+
 def consume_rate_limit(limit: RateLimit, subject: object) -> None:
     """Count one event for `subject` in the current transaction, or raise RateLimitError."""
     now = get_utc_now()
-    key_hash = compute_keyed_hash(f"{limit.name}:{subject}")
+    key_hash = compute_key_hash(limit, subject)
 
     # The advisory lock keeps concurrent requests from exceeding max_count together.
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
@@ -40,6 +44,12 @@ def consume_rate_limit(limit: RateLimit, subject: object) -> None:
         )
 
     db.session.add(RateLimitEvent(key_hash=key_hash, expires_at=now + limit.window))
+
+
+def reset_rate_limit(limit: RateLimit, subject: object) -> None:
+    """Delete the events of `subject` in the current transaction."""
+    key_hash = compute_key_hash(limit, subject)
+    db.session.execute(delete(RateLimitEvent).where(RateLimitEvent.key_hash == key_hash))
 
 
 def delete_expired_rate_limit_events() -> None:
