@@ -12,6 +12,8 @@ STATUSES_BY_OPERATION = {
     "deleteSession": (401, 204, 204, 204),
     "getProfile": (401, 200, 200, 200),
     "updateProfile": (401, 200, 200, 200),
+    "deleteAccount": (401, 204, 204, 204),
+    "exportDiary": (401, 200, 200, 200),
     # Diary
     "listOwnProjects": (401, 200, 200, 200),
     "createProject": (401, 201, 201, 201),

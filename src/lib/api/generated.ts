@@ -147,6 +147,12 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: () => ({ url: `/me`, method: "DELETE" }),
+    }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -159,6 +165,9 @@ const injectedRtkApi = api.injectEndpoints({
         method: "PATCH",
         body: queryArg.userUpdateRequest,
       }),
+    }),
+    exportDiary: build.query<ExportDiaryApiResponse, ExportDiaryApiArg>({
+      query: () => ({ url: `/me/export` }),
     }),
     listLikedProjects: build.query<
       ListLikedProjectsApiResponse,
@@ -439,12 +448,16 @@ export type ListFlaggedProjectsApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse;
 export type GetHealthApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type GetProfileApiResponse = /** status 200 OK */ CurrentUser;
 export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200 OK */ CurrentUser;
 export type UpdateProfileApiArg = {
   userUpdateRequest: UserUpdateRequest;
 };
+export type ExportDiaryApiResponse = /** status 200 OK */ Blob;
+export type ExportDiaryApiArg = void;
 export type ListLikedProjectsApiResponse = /** status 200 OK */ ProjectCardPage;
 export type ListLikedProjectsApiArg = {
   cursor?: string | null;
@@ -1225,8 +1238,10 @@ export const {
   useCreateFlagMutation,
   useListFlaggedProjectsQuery,
   useGetHealthQuery,
+  useDeleteAccountMutation,
   useGetProfileQuery,
   useUpdateProfileMutation,
+  useExportDiaryQuery,
   useListLikedProjectsQuery,
   useListNotificationsQuery,
   useAcknowledgeNotificationMutation,
