@@ -89,27 +89,30 @@ export const signIn =
     );
   };
 
-/** Ends the session and deletes everything that the device holds for its user. Sends no request. */
+/** Ends the session and deletes everything that the device holds for `userId`. Sends no request. */
 export const deleteLocalAccount =
-  (): AppThunk =>
+  (userId: string | undefined): AppThunk =>
   async (dispatch, _getState, {platform}) => {
-    const credentials = await platform.keychain.getCredentials();
     // Visitor data is disposable, and deleting it also recovers from an unreadable visitor document.
     await deleteAllDocuments(platform.storage, VISITOR_SCOPE);
     await dispatch(endSession());
-    if (credentials) {
-      await deleteAllDocuments(platform.storage, credentials.userId);
-      await platform.photoFiles.deleteAllFiles(credentials.userId);
+    if (userId) {
+      await deleteAllDocuments(platform.storage, userId);
+      await platform.photoFiles.deleteAllFiles(userId);
     }
   };
 
 /** Revokes the token if the server is reachable, and signs out on the device in any case. */
-export const signOut = (): AppThunk => async (dispatch, getState) => {
-  if (selectToken(getState()) && selectIsOnline(getState())) {
-    await dispatch(api.endpoints.deleteSession.initiate());
-  }
-  await dispatch(deleteLocalAccount());
-};
+export const signOut =
+  (): AppThunk =>
+  async (dispatch, getState, {platform}) => {
+    // The keychain names the user even if their stored state is unreadable.
+    const credentials = await platform.keychain.getCredentials();
+    if (selectToken(getState()) && selectIsOnline(getState())) {
+      await dispatch(api.endpoints.deleteSession.initiate());
+    }
+    await dispatch(deleteLocalAccount(credentials?.userId));
+  };
 
 /** Fetches the profile, whose role can change on the server, and reports a changed time zone. */
 const syncProfile =
