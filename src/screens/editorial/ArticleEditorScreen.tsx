@@ -1,8 +1,59 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
+
+import ArticlesIllustration from '../../../assets/illustrations/empty_articles.svg';
+import {EmptyState} from '../../components/EmptyState';
+import {LoadError} from '../../components/LoadError';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {Screen} from '../../components/Screen';
+import {useGetLatestArticleQuery} from '../../lib/api/articlesApi';
+import {isNotFoundError} from '../../lib/api/errors';
+import type {RootState} from '../../lib/store/rootReducer';
+import type {RootScreenProps} from '../../navigation/types';
+import {ArticleDetailSkeleton} from '../articles/ArticleSkeletons';
+import {ArticleEditor} from './articleEditor/ArticleEditor';
+import {selectStoredEdits} from './articleEdits';
 
-export const ArticleEditorScreen = () => (
-  <Screen>
-    <NavigationHeader />
-  </Screen>
-);
+/** Continues the stored edit of an article if there is one, and otherwise fetches the article. */
+export const ArticleEditorScreen = ({
+  route,
+}: RootScreenProps<'ArticleEditor'>) => {
+  const {t} = useTranslation();
+  const store = useStore<RootState>();
+  const {articleId} = route.params;
+  const [restoredEdit] = useState(() =>
+    selectStoredEdits(store.getState()).find(
+      edit => edit.articleId === articleId,
+    ),
+  );
+  const isFetchNeeded = articleId !== undefined && !restoredEdit;
+  const {
+    currentData: article,
+    error,
+    isFetching,
+    refetch,
+  } = useGetLatestArticleQuery(isFetchNeeded ? articleId : skipToken);
+
+  if (article || !isFetchNeeded) {
+    return <ArticleEditor article={article} restoredEdit={restoredEdit} />;
+  }
+
+  const failure = isNotFoundError(error) ? (
+    <EmptyState
+      illustration={ArticlesIllustration}
+      title={t('editorial.deletedElsewhere.title')}
+      message={t('editorial.deletedElsewhere.beforeOpening')}
+    />
+  ) : (
+    <LoadError onRetry={refetch} />
+  );
+
+  return (
+    <Screen>
+      <NavigationHeader title={t('editorial.editArticle')} />
+      {isFetching ? <ArticleDetailSkeleton /> : failure}
+    </Screen>
+  );
+};

@@ -1,0 +1,91 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+
+import {AppPressable} from '../../components/AppPressable';
+import type {ArticleSummary} from '../../lib/api/generated';
+import {useColumnWidth} from '../../lib/hooks/useColumnWidth';
+import {radii, spacing} from '../../styles/tokens';
+import {ArticleCover} from './ArticleCover';
+import {ArticleHeadline} from './ArticleHeadline';
+import {useArticleDetails} from './useArticleDetails';
+
+interface ArticleTeaserProps {
+  article: ArticleSummary;
+}
+
+export const LEAD_COVER_ASPECT_RATIO = 1.6;
+export const THUMBNAIL_SIZE = 92;
+
+const useOpenArticle = (articleId: string): (() => void) => {
+  const navigation = useNavigation();
+
+  // After the first tap of a double tap, this screen is no longer focused.
+  return () => {
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.push('ArticleDetail', {articleId}));
+    }
+  };
+};
+
+export const LeadStory = ({article}: ArticleTeaserProps) => {
+  const openArticle = useOpenArticle(article.id);
+  const details = useArticleDetails(article);
+  const coverWidth = useColumnWidth();
+
+  return (
+    <AppPressable onPress={openArticle} style={styles.lead}>
+      <ArticleCover
+        photoId={article.coverPhotoId}
+        displayWidth={coverWidth}
+        style={styles.leadCover}
+      />
+      <ArticleHeadline
+        article={article}
+        details={details}
+        variant="headline"
+        numberOfLines={4}
+      />
+    </AppPressable>
+  );
+};
+
+export const ArticleRow = ({article}: ArticleTeaserProps) => {
+  const openArticle = useOpenArticle(article.id);
+  const details = useArticleDetails(article);
+
+  return (
+    <AppPressable onPress={openArticle} style={styles.row}>
+      <ArticleHeadline
+        article={article}
+        details={details}
+        variant="cardTitle"
+        numberOfLines={3}
+      />
+      <ArticleCover
+        photoId={article.coverPhotoId}
+        displayWidth={THUMBNAIL_SIZE}
+        style={styles.thumbnail}
+      />
+    </AppPressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  lead: {
+    gap: spacing.medium,
+    paddingTop: spacing.tiny,
+    paddingBottom: spacing.large,
+  },
+  leadCover: {aspectRatio: LEAD_COVER_ASPECT_RATIO, borderRadius: radii.photo},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.large,
+    paddingVertical: 14,
+  },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.card,
+  },
+});

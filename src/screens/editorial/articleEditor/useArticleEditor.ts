@@ -1,0 +1,98 @@
+import type {FieldPath} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {useDeleteArticleMutation} from '../../../lib/api/articlesApi';
+import {isNotFoundError, toApiError} from '../../../lib/api/errors';
+import {useAppDispatch} from '../../../lib/hooks/store';
+import {useErrorMessage} from '../../../lib/hooks/useErrorMessage';
+import {useSheet} from '../../../lib/hooks/useSheet';
+import {useToast} from '../../../lib/hooks/useToast';
+import {useCloseEditor} from '../../../navigation/useCloseEditor';
+import {type ArticleEdit, updateEdit} from '../articleEdits';
+import type {ArticleFormValues} from './articleForm';
+import {type Conflict, sendEdit} from './sendEdit';
+import {useArticleForm} from './useArticleForm';
+
+export const useArticleEditor = (
+  initialEdit: ArticleEdit,
+  isRestored: boolean,
+) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const closeEditor = useCloseEditor();
+  const getErrorMessage = useErrorMessage();
+  const conflictSheet = useSheet<Conflict>();
+  const [sendDeletion, {isLoading: isDeleting}] = useDeleteArticleMutation();
+  const {form, hasChanges, deleteStoredEdit} = useArticleForm(
+    initialEdit,
+    isRestored,
+  );
+
+  const finishEditing = (notice: string) => {
+    deleteStoredEdit();
+    showToast(notice);
+    closeEditor();
+  };
+
+  const showSaveError = (error: unknown) => {
+    const {code, fields} = toApiError(error);
+    if (code !== 'article_photo_missing') {
+      form.setError('root', {message: getErrorMessage(error)});
+      return;
+    }
+    form.setError('root', {message: t('editorial.photo.missingSummary')});
+    // The server names each field by its path in the request, which is its path in the form.
+    for (const path of Object.keys(fields) as FieldPath<ArticleFormValues>[]) {
+      form.setError(path, {message: t('editorial.photo.missing')});
+    }
+  };
+
+  const saveEdit = async (edit: ArticleEdit) => {
+    Keyboard.dismiss();
+    try {
+      const conflict = await dispatch(sendEdit(edit));
+      if (conflict) {
+        conflictSheet.open(conflict);
+      } else {
+        finishEditing(
+          t(
+            edit.values.published
+              ? 'editorial.notice.published'
+              : 'editorial.notice.draftSaved',
+          ),
+        );
+      }
+    } catch (error) {
+      showSaveError(error);
+    }
+  };
+
+  /** Validates the form, and saves it as the revision after `baseRevision`. */
+  const saveArticle = (baseRevision: number | null) =>
+    form.handleSubmit(
+      values => saveEdit({...updateEdit(initialEdit, values), baseRevision}),
+      errors =>
+        showToast(errors.published?.message ?? t('common.validation.summary')),
+    )();
+
+  const deleteArticle = async () => {
+    const {error} = await sendDeletion({articleId: initialEdit.articleId});
+    if (error && !isNotFoundError(error)) {
+      showToast(getErrorMessage(error));
+    } else {
+      finishEditing(t('editorial.notice.deleted'));
+    }
+  };
+
+  return {
+    form,
+    hasChanges,
+    isBusy: form.formState.isSubmitting || isDeleting,
+    conflictSheet,
+    saveArticle,
+    deleteArticle,
+    deleteStoredEdit,
+  };
+};
