@@ -10,7 +10,7 @@ const test = baseTest.extend({
   inbox: async ({server: _server}, provide) => {
     const inbox = [];
     const smtpServer = new SMTPServer({
-      authOptional: true,
+      disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       async onData(stream, {envelope}, acknowledge) {
         inbox.push({

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {createThemedStyles} from '../styles/theme';
-import {spacing} from '../styles/tokens';
+import {sizes, spacing} from '../styles/tokens';
 import {BackButton, NavigationHeader} from './NavigationHeader';
 
 export type HeroButtonVariant = 'plain' | 'surface';

@@ -29,11 +29,11 @@ interface SkeletonBlockProps {
 /** Pulses its `SkeletonBlock`s, and is announced as loading. */
 export const Skeleton = ({children, style}: SkeletonProps) => {
   const {t} = useTranslation();
-  const opacity = useSharedValue(0.55);
+  const opacity = useSharedValue(1);
 
-  // With reduced motion, Reanimated jumps to the end value and does not repeat.
+  // With reduced motion, Reanimated keeps the initial value.
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, {duration: 800}), -1, true));
+    opacity.set(withRepeat(withTiming(0.55, {duration: 800}), -1, true));
   }, [opacity]);
 
   return (

@@ -60,8 +60,10 @@ export const updateProject = (
 export const restartProject = (projectId: string): AppThunk =>
   enqueueWrite({kind: 'restartProject', projectId});
 
-export const deleteProject = (projectId: string): AppThunk =>
-  enqueueWrite({kind: 'deleteProject', projectId});
+export const deleteProject = (
+  projectId: string,
+  resolutions?: Resolutions,
+): AppThunk => enqueueWrite({kind: 'deleteProject', projectId}, resolutions);
 
 export const createStep = (
   projectId: string,
