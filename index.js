@@ -4,7 +4,10 @@ import {registerRootComponent} from 'expo';
 
 import {App} from './src/App';
 import {nativePlatform} from './src/lib/platform/native';
+import {registerPushHandlers} from './src/lib/platform/native/pushGateway';
+import {runHeadlessDelivery} from './src/lib/services/headlessDelivery';
 
 const PhoneApp = () => <App platform={nativePlatform} />;
 
+registerPushHandlers(() => runHeadlessDelivery(nativePlatform));
 registerRootComponent(PhoneApp);

@@ -8,10 +8,10 @@ from dev.seed.community import seed_community_projects, seed_knitters
 from dev.seed.diary import seed_diary
 from dev.seed.flags import seed_flags
 from dev.seed.logins import EDITOR_LOGIN, EMPTY_LOGIN, KNITTER_LOGIN
+from dev.seed.reports import seed_reports
 from dev.seed.trends import seed_trend_history
 from purlbook.clock import get_utc_now
 from purlbook.feed.vocabulary import recount_search_terms
-from purlbook.reports.job import generate_reports
 
 # One week more than the oldest step in data/diary.toml.
 KNITTER_ACCOUNT_AGE = timedelta(weeks=44)
@@ -33,4 +33,4 @@ def seed_database() -> None:
     seed_trend_history()
     recount_search_terms()
     seed_articles(editor)
-    generate_reports()
+    seed_reports()

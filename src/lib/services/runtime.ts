@@ -14,6 +14,7 @@ import type {AppDispatch, Services} from '../store/types';
 import {registerNotificationListeners} from './notifications';
 import {registerPersistence} from './persistence';
 import {registerPhotoPrefetch} from './photoPrefetch';
+import {registerReportCacheListeners} from './reportCache';
 import {registerSessionListeners, restoreSession} from './session';
 import {registerSyncLoop} from './syncLoop';
 
@@ -56,6 +57,7 @@ export const createRuntime = (platform: Platform) => {
     registerSyncLoop(listeners.startListening);
     registerPhotoPrefetch(listeners.startListening);
     registerNotificationListeners(listeners.startListening);
+    registerReportCacheListeners(listeners.startListening);
     const unsubscribeFromConnectivity = platform.device.onConnectivityChange(
       handleConnectivityChange,
     );
