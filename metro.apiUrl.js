@@ -2,8 +2,7 @@
  * Checks the API_URL that react-native-dotenv inlines, and adds it to the cache key of the Metro
  * `config`. Expo CLI has loaded the .env files into `process.env` by now.
  */
-exports.applyApiUrl = config => {
-  const {API_URL = '', NODE_ENV} = process.env;
+exports.applyApiUrl = (config, {API_URL = '', NODE_ENV} = process.env) => {
   const isHttpsUrl = API_URL.startsWith('https://') && URL.canParse(API_URL);
   if (NODE_ENV === 'production' && !isHttpsUrl) {
     throw new Error(
