@@ -82,10 +82,12 @@ export const RankedProjectTile = ({project, rank}: RankedProjectProps) => {
           {rank}
         </AppText>
       </View>
-      <AppText variant="cardTitle" numberOfLines={1}>
-        {project.title}
-      </AppText>
-      <OwnerAndLikes project={project} />
+      <View style={styles.tileTexts}>
+        <AppText variant="cardTitle" numberOfLines={1}>
+          {project.title}
+        </AppText>
+        <OwnerAndLikes project={project} />
+      </View>
     </ProjectButton>
   );
 };
@@ -131,6 +133,7 @@ const useStyles = createThemedStyles(colors => ({
     marginBottom: spacing.small,
     borderRadius: radii.photo,
   },
+  tileTexts: {paddingRight: spacing.medium},
   rankBadge: {
     position: 'absolute',
     top: 10,

@@ -18,6 +18,7 @@ import {ProjectCarousel} from './ProjectCarousel';
 import {RisingColorCard} from './RisingColorCard';
 import {hasMovement} from './trendDescriptions';
 import {buildBrandFilter, buildColorFilter} from './trendFilters';
+import {useOpenTrend} from './useOpenTrend';
 
 interface SectionProps {
   trends: ExploreResponse;
@@ -65,22 +66,21 @@ const ProjectSection = ({trends: {projects}}: SectionProps) => {
 const BrandSection = ({trends: {brands}}: SectionProps) => {
   const {t} = useTranslation();
   const openTab = useOpenTab();
+  const openTrend = useOpenTrend();
   const hasComparison = brands.some(hasMovement);
 
   return (
     <View style={styles.section}>
       <SectionHeader
         title={t('explore.brands.title')}
-        detail={hasComparison ? t('explore.sinceLastWeek') : undefined}
+        detail={hasComparison ? t('explore.weeklyChange') : undefined}
       />
       <ListCard>
         {brands.map(brand => (
           <BrandRow
             key={brand.name}
             brand={brand}
-            onPress={() =>
-              openTab({screen: 'Feed', params: buildBrandFilter(brand.name)})
-            }
+            onPress={() => openTrend(buildBrandFilter(brand.name))}
           />
         ))}
         {brands.length === 0 && (
@@ -103,10 +103,9 @@ const BrandSection = ({trends: {brands}}: SectionProps) => {
 
 const ColorSection = ({trends: {colors, risingColor}}: SectionProps) => {
   const {t} = useTranslation();
-  const openTab = useOpenTab();
+  const openTrend = useOpenTrend();
 
-  const openFeed = (family: ColorFamily) =>
-    openTab({screen: 'Feed', params: buildColorFilter(family)});
+  const openFeed = (family: ColorFamily) => openTrend(buildColorFilter(family));
 
   return (
     <View style={styles.section}>

@@ -5,7 +5,9 @@ interface Point {
   y: number;
 }
 
-// The vertical axis spans at least this part of the highest count, so small changes look small.
+// Lower limits of the vertical axis, in projects and relative to the highest count. With them a
+// small change looks small.
+const MIN_COUNT_SPAN = 4;
 const MIN_RELATIVE_SPAN = 0.3;
 
 /** Scales `history`, which has two points or more, to a box whose origin is at the top left. */
@@ -18,7 +20,11 @@ export const computeSparklinePoints = (
   const minCount = Math.min(...counts);
   const maxCount = Math.max(...counts);
   const middleCount = (minCount + maxCount) / 2;
-  const countSpan = Math.max(maxCount - minCount, maxCount * MIN_RELATIVE_SPAN);
+  const countSpan = Math.max(
+    maxCount - minCount,
+    MIN_COUNT_SPAN,
+    maxCount * MIN_RELATIVE_SPAN,
+  );
   const daySpan = Math.max(...history.map(point => point.daysAgo));
 
   return history.map(({daysAgo, projectCount}) => ({
