@@ -14,6 +14,8 @@ UploadedFile = Annotated[
 
 class PhotoWidth(IntEnum):
     SMALL = 320
+    # One column of a two-column grid on a phone with three pixels per point.
+    GRID = 540
     MEDIUM = 720
     LARGE = 1440
 

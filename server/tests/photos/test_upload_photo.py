@@ -13,7 +13,7 @@ from tests.support.requests import post_photo
 from tests.support.responses import get_error, get_invalid_fields
 
 MEGABYTE = 1024 * 1024
-VARIANT_COUNT = 4
+VARIANT_COUNT = 5
 
 
 def build_png():

@@ -8,7 +8,7 @@ from tests.support.exif import build_exif
 from tests.support.requests import post_photo
 from tests.support.responses import get_invalid_fields
 
-WIDTHS = [None, 1440, 720, 320]
+WIDTHS = [None, 1440, 720, 540, 320]
 
 
 @pytest.fixture

@@ -2,10 +2,10 @@ import type {PhotoWidth} from './generated';
 
 export type PhotoVariant = PhotoWidth | 'full';
 
-const VARIANT_WIDTHS: PhotoWidth[] = [320, 720, 1440];
+const VARIANT_WIDTHS: PhotoWidth[] = [320, 540, 720, 1440];
 
 /** The variant of project covers that is prefetched for offline use. */
-export const COVER_VARIANT: PhotoWidth = 720;
+export const COVER_VARIANT: PhotoWidth = 540;
 
 /** Returns the smallest variant that fills `pixelWidth`, then the smaller ones in descending order. */
 export const listVariantsForWidth = (pixelWidth: number): PhotoVariant[] => [

@@ -223,7 +223,7 @@ describe('fetching', () => {
     await moveToForeground();
 
     expect([...app.platform.imageCache.urls]).toEqual([
-      'https://api.example.com/photos/cover?width=720',
+      'https://api.example.com/photos/cover?width=540',
       'https://api.example.com/photos/chart?width=320',
       'https://api.example.com/photos/chart',
     ]);
