@@ -4,16 +4,8 @@ import {useEffect, useState} from 'react';
 import {App} from '../../src/App';
 import type {Platform} from '../../src/lib/platform/types';
 import {storeSession} from '../../src/lib/services/session';
-import {fonts} from '../../src/styles/tokens';
 import {createPreviewPlatform} from './createPreviewPlatform';
-
-const FONT_FILES = {
-  [fonts.serif]: require('../../assets/fonts/Fraunces-SemiBold.ttf'),
-  [fonts.serifItalic]: require('../../assets/fonts/Fraunces-Italic.ttf'),
-  [fonts.sans]: require('../../assets/fonts/Figtree-Regular.ttf'),
-  [fonts.sansItalic]: require('../../assets/fonts/Figtree-Italic.ttf'),
-  [fonts.sansStrong]: require('../../assets/fonts/Figtree-SemiBold.ttf'),
-};
+import {FONT_FILES} from './fontFiles';
 
 const DEEP_LINK_PATH = /^\/(project|article|report)\//;
 

@@ -93,7 +93,7 @@ export const launchApp = async (
   );
 
   if (initialRoute) {
-    await screen.findAllByRole('tab');
+    await screen.findByRole('button', {selected: true});
     const action = TAB_NAMES.includes(initialRoute)
       ? CommonActions.navigate('Tabs', {screen: initialRoute, params})
       : CommonActions.navigate(initialRoute, params);

@@ -20,6 +20,7 @@ export const AppText = ({
 
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
       style={[
         typography[variant],

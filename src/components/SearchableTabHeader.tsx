@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useAndroidBack} from '../lib/hooks/useAndroidBack';
 import {sizes, spacing} from '../styles/tokens';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
@@ -29,6 +30,8 @@ export const SearchableTabHeader = ({
     onQueryChange('');
     setIsSearching(false);
   };
+
+  useAndroidBack(isSearching, handleCancel);
 
   if (!isSearching) {
     const searchButton = (

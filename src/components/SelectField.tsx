@@ -42,7 +42,7 @@ export const SelectField = <Value extends string>({
 
   const renderPicker = (style?: StyleProp<TextStyle>) => (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}
       onValueChange={newValue => onChange(newValue)}
@@ -99,7 +99,8 @@ const useStyles = createThemedStyles(colors => ({
     ...StyleSheet.absoluteFill,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // Android hides a fully transparent view from screen readers.
+    opacity: 0.01,
   },
   wheelItem: {fontFamily: fonts.sans, color: colors.text},
 }));

@@ -1,5 +1,5 @@
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {type ReactNode, useEffect} from 'react';
+import {type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
@@ -37,8 +37,15 @@ const OpenSheet = ({
     ref.current?.show();
   }, [ref]);
 
+  // The library's swipe gesture keeps the callback of its first render.
+  const onDismissRequestRef = useRef(onDismissRequest);
+  useEffect(() => {
+    onDismissRequestRef.current = onDismissRequest;
+  });
+  const confirmDismissal = () => onDismissRequestRef.current?.() ?? true;
+
   const handleClosePress = () => {
-    if (onDismissRequest?.() ?? true) {
+    if (confirmDismissal()) {
       controller.close();
     }
   };
@@ -51,7 +58,7 @@ const OpenSheet = ({
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.45}
       backdropProps={{role: 'button', 'aria-label': t('common.closeSheet')}}
-      onRequestClose={onDismissRequest}
+      onRequestClose={confirmDismissal}
       onClose={handleClose}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}>

@@ -59,6 +59,8 @@ export const TextField = ({
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
+          // A multiline field grows instead, so that the form scrolls its caret above the keyboard.
+          scrollEnabled={!inputProps.multiline}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           onFocus={event => {
@@ -91,7 +93,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   multilineInput: {
     minHeight: 104,
-    maxHeight: 220,
     paddingVertical: spacing.medium,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',

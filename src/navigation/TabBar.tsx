@@ -6,7 +6,7 @@ import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faMitten} from '@fortawesome/free-solid-svg-icons/faMitten';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import {AppPressable} from '../components/AppPressable';
 import {AppText} from '../components/AppText';
@@ -22,6 +22,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconDefinition> = {
   Articles: faBookOpen,
   Me: faCircleUser,
 };
+
+// iOS has no accessibility trait for a tab, so VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const {t} = useTranslation();
@@ -49,7 +52,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
         return (
           <AppPressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={handlePress}
             style={styles.tab}>

@@ -1,4 +1,4 @@
-import {type RefObject, useCallback, useRef, useState} from 'react';
+import {type RefObject, useCallback, useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {ActionSheetRef} from 'react-native-actions-sheet';
 
@@ -38,12 +38,14 @@ export const useSheet = <Payload = void>(): PayloadSheetController<Payload> => {
     ref.current?.hide();
   }, []);
 
-  const handleClose = useCallback(() => {
-    setRequest(null);
-    if (onClosedRef.current) {
+  const handleClose = useCallback(() => setRequest(null), []);
+
+  useEffect(() => {
+    if (request === null && onClosedRef.current) {
       setTimeout(onClosedRef.current, MODAL_REMOVAL_MS);
+      onClosedRef.current = undefined;
     }
-  }, []);
+  }, [request]);
 
   return {
     isOpen: request !== null,
