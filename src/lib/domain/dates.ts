@@ -1,7 +1,9 @@
 import {addDays} from 'date-fns/addDays';
+import {addMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
+import {startOfMonth} from 'date-fns/startOfMonth';
 
 /** A date without a time zone, as `YYYY-MM-DD`. Calendar dates compare correctly as strings. */
 export type CalendarDate = string;
@@ -23,3 +25,15 @@ export const countCalendarDays = (
   lastDate: CalendarDate,
 ): number =>
   differenceInCalendarDays(parseISO(lastDate), parseISO(firstDate)) + 1;
+
+/** Returns the first day of the month that is `monthOffset` months after that of `date`. */
+export const getMonthStart = (
+  date: CalendarDate,
+  monthOffset = 0,
+): CalendarDate =>
+  toCalendarDate(addMonths(startOfMonth(parseISO(date)), monthOffset));
+
+export const isSameCalendarMonth = (
+  date: CalendarDate,
+  otherDate: CalendarDate,
+): boolean => date.startsWith(otherDate.slice(0, 'YYYY-MM'.length));

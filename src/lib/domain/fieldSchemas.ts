@@ -49,6 +49,14 @@ export const createIntegerSchema = (t: TFunction, limits: NumberLimits) =>
     t('common.validation.integerRange', {...limits}),
   );
 
+export const createRequiredIntegerSchema = (
+  t: TFunction,
+  limits: NumberLimits,
+) =>
+  createIntegerSchema(t, limits).pipe(
+    z.number(t('common.validation.integerRange', {...limits})),
+  );
+
 export const createDecimalSchema = (t: TFunction, limits: NumberLimits) =>
   createParsedSchema(
     text => restrictToLimits(parseDecimal(text), limits),

@@ -20,6 +20,18 @@ export const computeRowsPercent = (
 ): number =>
   Math.min(100, Math.floor((200 * rowsDone + rowsTotal) / (2 * rowsTotal)));
 
+/** Returns `rowsTotal` in rows mode. Percent mode keeps the value but does not use it. */
+export const getTrackedRowsTotal = (project: Project): number | null =>
+  project.progressMode === 'rows' ? project.rowsTotal : null;
+
+/** Rows mode compares the rows, because 199 of 200 already rounds to 100 %. */
+export const isProgressComplete = (project: Project): boolean => {
+  const rowsTotal = getTrackedRowsTotal(project);
+  return rowsTotal === null
+    ? project.progressPercent === 100
+    : project.rowsDone >= rowsTotal;
+};
+
 const updateProgressPercent = (project: Project): Project => {
   if (project.status === 'finished') {
     return {...project, progressPercent: 100};

@@ -1,11 +1,12 @@
 import type {Project, Step} from './diary';
-import {computeRowsPercent} from './progress';
+import {computeRowsPercent, getTrackedRowsTotal} from './progress';
 
 /** Returns the percent that the project had reached after each of `steps`, or null where it is unknown. */
 export const listStepPercents = (
   project: Project,
   steps: Step[],
 ): (number | null)[] => {
+  const rowsTotal = getTrackedRowsTotal(project);
   let rowsDone = project.rowsDone;
 
   return steps.map(step => {
@@ -15,8 +16,6 @@ export const listStepPercents = (
     const rowsAfterStep = rowsDone;
     rowsDone -= step.rowsAdded;
 
-    const rowsTotal =
-      project.progressMode === 'rows' ? project.rowsTotal : null;
     return (
       step.progressAfter ??
       (rowsTotal && rowsDone >= 0
