@@ -44,13 +44,12 @@ export type RootStackParamList = {
     templateProjectId?: string;
     rejectedWriteId?: string;
   };
-  /** Edits `stepId`, or creates a step, optionally prefilled with `date` and `countedRows`. */
+  /** Edits `stepId`, or creates a step on `date` (by default today) with the rows counted on that date. */
   StepEditor: {
     projectId: string;
     stepId?: string;
     rejectedWriteId?: string;
     date?: CalendarDate;
-    countedRows?: number;
   };
   /** With `coverProjectId`, the viewer offers to make a photo that project's cover. */
   PhotoViewer: {

@@ -1,6 +1,4 @@
-import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
-import {faHashtag} from '@fortawesome/free-solid-svg-icons/faHashtag';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -8,8 +6,6 @@ import {StyleSheet} from 'react-native';
 
 import {AppRefreshControl} from '../../../components/AppRefreshControl';
 import {AppText} from '../../../components/AppText';
-import {BottomBar} from '../../../components/BottomBar';
-import {Button} from '../../../components/Button';
 import type {HeroButtonVariant} from '../../../components/HeroHeader';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
@@ -20,6 +16,7 @@ import {SyncBanners} from '../SyncBanners';
 import {useDiaryRefresh} from '../useDiaryRefresh';
 import {OwnProjectOverview} from './OwnProjectOverview';
 import {OwnTimelineStep} from './OwnTimelineStep';
+import {ProjectActionBar} from './ProjectActionBar';
 import {ProjectMenu} from './ProjectMenu';
 import {ProjectTimeline} from './ProjectTimeline';
 import {StepMenu} from './StepMenu';
@@ -76,24 +73,10 @@ export const OwnProjectDetail = ({entry}: OwnProjectDetailProps) => {
         )}
         ListEmptyComponent={emptyTimeline}
         refreshControl={<AppRefreshControl {...refresh} />}>
-        <OwnProjectOverview project={project} />
+        <OwnProjectOverview entry={entry} />
       </ProjectTimeline>
       <SyncBanners />
-      <BottomBar>
-        <Button
-          label={t('works.detail.countRows')}
-          icon={faHashtag}
-          variant="secondary"
-          onPress={() => navigation.navigate('RowCounter', {projectId})}
-          style={styles.secondaryAction}
-        />
-        <Button
-          label={t('works.step.add')}
-          icon={faCamera}
-          onPress={() => navigation.navigate('StepEditor', {projectId})}
-          style={styles.primaryAction}
-        />
-      </BottomBar>
+      <ProjectActionBar project={project} />
       <ProjectMenu controller={projectMenu} entry={entry} />
       <StepMenu controller={stepMenu} />
     </Screen>
@@ -105,6 +88,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.tiny,
   },
-  secondaryAction: {flexGrow: 1, paddingHorizontal: spacing.large},
-  primaryAction: {flexGrow: 4, paddingHorizontal: spacing.large},
 });

@@ -24,7 +24,7 @@ export const ProjectDetailScreen = ({
   }
 
   return entry ? (
-    <OwnProjectDetail entry={entry} />
+    <OwnProjectDetail key={projectId} entry={entry} />
   ) : (
     <CommunityProjectDetail projectId={projectId} />
   );

@@ -1,3 +1,5 @@
+import {faClone} from '@fortawesome/free-solid-svg-icons/faClone';
+import {faHashtag} from '@fortawesome/free-solid-svg-icons/faHashtag';
 import {faImage} from '@fortawesome/free-solid-svg-icons/faImage';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
@@ -9,7 +11,7 @@ import {MenuSheet} from '../../../components/MenuSheet';
 import type {DiaryEntry} from '../../../lib/domain/diary';
 import {useDiaryWrite} from '../../../lib/hooks/useDiaryWrite';
 import {type SheetController, useSheet} from '../../../lib/hooks/useSheet';
-import {deleteProject} from '../../../lib/services/diaryWrites';
+import {deleteProjectAndCounter} from '../../../lib/services/rowCounter';
 
 interface ProjectMenuProps {
   controller: SheetController;
@@ -28,7 +30,7 @@ export const ProjectMenu = ({
 
   const handleDelete = async () => {
     navigation.goBack();
-    await saveWrite(deleteProject(project.id));
+    await saveWrite(deleteProjectAndCounter(project.id));
   };
 
   return (
@@ -50,6 +52,20 @@ export const ProjectMenu = ({
               navigation.navigate('PhotoViewer', {
                 photoIds,
                 coverProjectId: project.id,
+              }),
+          },
+          {
+            title: t('works.detail.countRows'),
+            icon: faHashtag,
+            onPress: () =>
+              navigation.navigate('RowCounter', {projectId: project.id}),
+          },
+          {
+            title: t('diaryTools.knitAgain'),
+            icon: faClone,
+            onPress: () =>
+              navigation.navigate('ProjectEditor', {
+                templateProjectId: project.id,
               }),
           },
           {

@@ -124,6 +124,7 @@ export const ProjectTimeline = ({
           renderStep({
             step,
             percent: percents[index] ?? null,
+            isBeforeRestart: step.restartCount < project.restartCount,
             onPhotoPress: openPhoto,
           })
         }

@@ -20,6 +20,7 @@ export interface TimelineStepProps extends Omit<
   step: Step;
   /** The project's progress after this step. */
   percent: number | null;
+  isBeforeRestart: boolean;
   /** Controls at the end of the date line. */
   actions?: ReactNode;
 }
@@ -29,7 +30,13 @@ const DOT_OFFSET = (sizes.touchTarget - DOT_SIZE) / 2;
 const THREAD_GAP = 18;
 
 export const TimelineStep = memo(
-  ({step, percent, actions, ...photoProps}: TimelineStepProps) => {
+  ({
+    step,
+    percent,
+    isBeforeRestart,
+    actions,
+    ...photoProps
+  }: TimelineStepProps) => {
     const {t} = useTranslation();
     const colors = useColors();
     const styles = useStyles();
@@ -65,6 +72,11 @@ export const TimelineStep = memo(
             <View style={styles.summary}>
               <AppText variant="bodyStrong">{formatDay(step.date)}</AppText>
               {progressText ? <Badge label={progressText} /> : null}
+              {isBeforeRestart && (
+                <AppText variant="caption" color="textMuted">
+                  {t('works.step.beforeRestart')}
+                </AppText>
+              )}
             </View>
             {actions}
           </View>

@@ -32,6 +32,11 @@ export const BasicsSection = ({form, isNewProject}: BasicsSectionProps) => {
     if (newStatus === 'finished' || newStatus === 'frogged') {
       endDate.field.onChange(getFinishDate(form.getValues(), getToday()));
     }
+    const isStarting =
+      status.field.value === 'planned' && newStatus === 'in_progress';
+    if (isStarting && !startDate.field.value && !endDate.field.value) {
+      startDate.field.onChange(getToday());
+    }
     // A new project starts today by default, which does not hold for one that is only planned.
     if (
       newStatus === 'planned' &&

@@ -76,9 +76,10 @@ export const createProjectSchema = (t: TFunction) =>
 
 type ProjectSchema = ReturnType<typeof createProjectSchema>;
 type ProjectFormValues = z.input<ProjectSchema>;
+export type ProjectFormOutput = z.output<ProjectSchema>;
 
 export interface ProjectSectionProps {
-  form: UseFormReturn<ProjectFormValues, unknown, z.output<ProjectSchema>>;
+  form: UseFormReturn<ProjectFormValues, unknown, ProjectFormOutput>;
 }
 
 export const getNewProjectFields = (): ProjectFields => ({

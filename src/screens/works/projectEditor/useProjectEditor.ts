@@ -7,6 +7,9 @@ import {useStore} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 
 import {getChangedFields} from '../../../lib/domain/changedFields';
+import {getToday} from '../../../lib/domain/dates';
+import type {Project} from '../../../lib/domain/diary';
+import {getFinishDate} from '../../../lib/domain/progress';
 import {useDiaryWrite} from '../../../lib/hooks/useDiaryWrite';
 import {usePhotoPicker} from '../../../lib/hooks/usePhotoPicker';
 import {useToast} from '../../../lib/hooks/useToast';
@@ -23,6 +26,7 @@ import {
   createProjectSchema,
   getNewProjectFields,
   getTemplateFields,
+  type ProjectFormOutput,
   toProjectFormValues,
 } from './projectForm';
 
@@ -75,42 +79,39 @@ export const useProjectEditor = (
       form.setValue('patternPhotoId', photoId, {shouldDirty: true}),
   });
 
-  const saveProject = form.handleSubmit(
-    async fields => {
-      const resolutions = {
-        resolvedWriteId: params.rejectedWriteId,
-        resolvedPhotoIds: initialState.failedPhotoIds,
-      };
-      if (project) {
-        if (
-          await saveWrite(
-            updateProject(
-              project.id,
-              getChangedFields(project, fields),
-              resolutions,
-            ),
-          )
-        ) {
-          closeEditor();
-        }
-        return;
-      }
+  const resolutions = {
+    resolvedWriteId: params.rejectedWriteId,
+    resolvedPhotoIds: initialState.failedPhotoIds,
+  };
 
-      // A rejected project keeps its id, which its rejected steps refer to.
-      const projectId = params.projectId ?? createUuid();
-      if (
-        await saveWrite(
-          createProject(
-            projectId,
-            {...fields, coverPhotoId: null},
-            resolutions,
-          ),
-        )
-      ) {
-        closeEditor(StackActions.replace('ProjectDetail', {projectId}));
-      }
-    },
-    () => showToast(t('common.validation.summary')),
+  const storeChanges = async (original: Project, fields: ProjectFormOutput) => {
+    const changes = getChangedFields(original, fields);
+    if (await saveWrite(updateProject(original.id, changes, resolutions))) {
+      closeEditor();
+    }
+  };
+
+  const storeNewProject = async (fields: ProjectFormOutput) => {
+    // A rejected project keeps its id, which its rejected steps refer to.
+    const projectId = params.projectId ?? createUuid();
+    const allFields = {...fields, coverPhotoId: null};
+    if (await saveWrite(createProject(projectId, allFields, resolutions))) {
+      closeEditor(StackActions.replace('ProjectDetail', {projectId}));
+    }
+  };
+
+  const submitProject = (output: ProjectFormOutput) => {
+    // The server would fill an empty end date with the day on which the write syncs.
+    const isFinishing =
+      output.status === 'finished' && project?.status !== 'finished';
+    const fields = isFinishing
+      ? {...output, endDate: getFinishDate(output, getToday())}
+      : output;
+    return project ? storeChanges(project, fields) : storeNewProject(fields);
+  };
+
+  const saveProject = form.handleSubmit(submitProject, () =>
+    showToast(t('common.validation.summary')),
   );
 
   return {form, picker, isNewProject: !project, saveProject};

@@ -35,6 +35,7 @@ export const RejectedWriteCard = ({
   const fields = 'fields' in write ? write.fields : null;
   const title = fields && 'title' in fields ? fields.title : project?.title;
   const note = fields && 'note' in fields ? fields.note : null;
+  const rowsAdded = fields && 'rowsAdded' in fields ? fields.rowsAdded : null;
   const photoIds = listPhotoIds(write);
 
   return (
@@ -44,7 +45,11 @@ export const RejectedWriteCard = ({
           {t(`works.rejected.kind.${write.kind}`)}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {joinDetails([title, formatRelativeTime(write.createdAt)])}
+          {joinDetails([
+            title,
+            rowsAdded ? t('knitting.rowsAdded', {count: rowsAdded}) : null,
+            formatRelativeTime(write.createdAt),
+          ])}
         </AppText>
       </View>
       {note ? <AppText numberOfLines={3}>{note}</AppText> : null}

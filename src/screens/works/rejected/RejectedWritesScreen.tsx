@@ -1,17 +1,13 @@
-import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useTranslation} from 'react-i18next';
 
 import DoneIllustration from '../../../../assets/illustrations/empty_flags.svg';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {ListCard} from '../../../components/Card';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {EmptyState} from '../../../components/EmptyState';
-import {ListRow} from '../../../components/ListRow';
 import {NavigationHeader} from '../../../components/NavigationHeader';
 import {Screen} from '../../../components/Screen';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
-import {Sheet} from '../../../components/Sheet';
 import {getStepId, type RejectedWrite} from '../../../lib/domain/writes';
 import {useAppDispatch, useAppSelector} from '../../../lib/hooks/store';
 import {useSheet} from '../../../lib/hooks/useSheet';
@@ -21,6 +17,7 @@ import {
   selectRejectedWrites,
 } from '../../../lib/store/queueSlice';
 import type {RootScreenProps} from '../../../navigation/types';
+import {ProjectPickerSheet} from '../ProjectPickerSheet';
 import {RejectedWriteCard} from './RejectedWriteCard';
 
 export const RejectedWritesScreen = ({
@@ -93,34 +90,15 @@ export const RejectedWritesScreen = ({
         }
       />
       {orphanedWrite && (
-        <Sheet
+        <ProjectPickerSheet
           controller={projectSheet}
-          title={t('works.rejected.chooseProject')}>
-          <ListCard>
-            <ListRow
-              icon={faPlus}
-              title={t('works.newProject')}
-              onPress={() =>
-                projectSheet.close(() =>
-                  navigation.navigate('ProjectEditor', {
-                    projectId: orphanedWrite.projectId,
-                  }),
-                )
-              }
-            />
-            {projects.map(project => (
-              <ListRow
-                key={project.id}
-                title={project.title}
-                onPress={() =>
-                  projectSheet.close(() =>
-                    openStepEditor(orphanedWrite, project.id),
-                  )
-                }
-              />
-            ))}
-          </ListCard>
-        </Sheet>
+          onSelect={projectId => openStepEditor(orphanedWrite, projectId)}
+          onCreate={() =>
+            navigation.navigate('ProjectEditor', {
+              projectId: orphanedWrite.projectId,
+            })
+          }
+        />
       )}
     </Screen>
   );

@@ -13,8 +13,15 @@ import {useStepEditor} from './useStepEditor';
 
 export const StepEditorScreen = ({route}: RootScreenProps<'StepEditor'>) => {
   const {t} = useTranslation();
-  const {form, picker, project, step, lowerProgressSheet, saveStep} =
-    useStepEditor(route.params);
+  const {
+    form,
+    picker,
+    project,
+    step,
+    countedRows,
+    lowerProgressSheet,
+    saveStep,
+  } = useStepEditor(route.params);
   const lowerProgress = lowerProgressSheet.payload;
   const canSetProgress =
     !step &&
@@ -39,6 +46,7 @@ export const StepEditorScreen = ({route}: RootScreenProps<'StepEditor'>) => {
         />
         <StepProgressCard
           form={form}
+          countedRows={countedRows}
           project={canSetProgress ? project : undefined}
         />
       </ScreenScrollView>

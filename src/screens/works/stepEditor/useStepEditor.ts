@@ -5,62 +5,29 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
+import {limits} from '../../../lib/api/generatedLimits';
 import {getChangedFields} from '../../../lib/domain/changedFields';
-import {getToday} from '../../../lib/domain/dates';
 import {useAppSelector} from '../../../lib/hooks/store';
 import {useDiaryWrite} from '../../../lib/hooks/useDiaryWrite';
 import {usePhotoPicker} from '../../../lib/hooks/usePhotoPicker';
 import {useSheet} from '../../../lib/hooks/useSheet';
 import {useToast} from '../../../lib/hooks/useToast';
 import {createStep, updateStep} from '../../../lib/services/diaryWrites';
-import {
-  selectDiaryEntry,
-  selectFailedPhotoIds,
-} from '../../../lib/store/diarySelectors';
-import {selectLocalPhotoUri} from '../../../lib/store/localPhotosSlice';
-import {selectRejectedWrites} from '../../../lib/store/queueSlice';
+import {createCountedStep} from '../../../lib/services/rowCounter';
+import {selectDiaryEntry} from '../../../lib/store/diarySelectors';
 import type {RootState} from '../../../lib/store/rootReducer';
-import type {RootStackParamList} from '../../../navigation/types';
 import {useCloseEditor} from '../../../navigation/useCloseEditor';
+import {readInitialState, type StepEditorParams} from './initialState';
 import {
   createStepSchema,
   isEmptyStep,
   MAX_PHOTO_COUNT,
   type StepFormOutput,
-  type StepFormValues,
 } from './stepForm';
 
-const readInitialState = (
-  state: RootState,
-  params: RootStackParamList['StepEditor'],
-) => {
-  const step = selectDiaryEntry(state, params.projectId)?.steps.find(
-    ({id}) => id === params.stepId,
-  );
-  const rejectedWrite = selectRejectedWrites(state).find(
-    ({id}) => id === params.rejectedWriteId,
-  );
-  const isStepWrite =
-    rejectedWrite?.kind === 'createStep' ||
-    rejectedWrite?.kind === 'updateStep';
-  const fields = {...step, ...(isStepWrite && rejectedWrite.fields)};
+const MAX_PROJECT_ROWS = limits.ProjectUpdateRequest.rowsDone.maximum;
 
-  // A rejected edit can name photos that were deleted from the server together with their step.
-  const isPhotoAvailable = (photoId: string) =>
-    step?.photoIds.includes(photoId) || selectLocalPhotoUri(state, photoId);
-
-  const values: StepFormValues = {
-    photoIds: fields.photoIds?.filter(isPhotoAvailable) ?? [],
-    failedPhotoIds: selectFailedPhotoIds(state, params.stepId),
-    note: fields.note ?? '',
-    rowsAdded: String(fields.rowsAdded ?? params.countedRows ?? ''),
-    progressAfter: String(fields.progressAfter ?? ''),
-    date: fields.date ?? params.date ?? getToday(),
-  };
-  return {step, values};
-};
-
-export const useStepEditor = (params: RootStackParamList['StepEditor']) => {
+export const useStepEditor = (params: StepEditorParams) => {
   const {t} = useTranslation();
   const store = useStore<RootState>();
   const saveWrite = useDiaryWrite();
@@ -69,9 +36,10 @@ export const useStepEditor = (params: RootStackParamList['StepEditor']) => {
   const project = useAppSelector(
     state => selectDiaryEntry(state, params.projectId)?.project,
   );
-  const [{step, values}] = useState(() =>
+  const [initialState] = useState(() =>
     readInitialState(store.getState(), params),
   );
+  const {step, countedRows, values} = initialState;
   const lowerProgressSheet = useSheet<{
     percent: number;
     onConfirm: () => void;
@@ -93,47 +61,62 @@ export const useStepEditor = (params: RootStackParamList['StepEditor']) => {
       }),
   });
 
-  const storeStep = async (
+  const buildWrite = (
     {failedPhotoIds, progressAfter, ...fields}: StepFormOutput,
     confirmLowerProgress: boolean,
   ) => {
     const resolutions = {
       resolvedWriteId: params.rejectedWriteId,
-      resolvedPhotoIds: difference(values.failedPhotoIds, failedPhotoIds),
+      resolvedPhotoIds: difference(initialState.failedPhotoIds, failedPhotoIds),
     };
-    const write = step
-      ? updateStep(step, getChangedFields(step, fields), resolutions)
-      : createStep(
-          params.projectId,
-          {...fields, progressAfter, confirmLowerProgress},
-          resolutions,
-        );
-    if (await saveWrite(write)) {
+    if (step) {
+      return updateStep(step, getChangedFields(step, fields), resolutions);
+    }
+    const stepFields = {...fields, progressAfter, confirmLowerProgress};
+    return countedRows > 0
+      ? createCountedStep(params.projectId, values.date, stepFields)
+      : createStep(params.projectId, stepFields, resolutions);
+  };
+
+  const storeStep = async (
+    output: StepFormOutput,
+    confirmLowerProgress: boolean,
+  ) => {
+    if (await saveWrite(buildWrite(output, confirmLowerProgress))) {
       closeEditor();
     }
   };
 
-  const saveStep = form.handleSubmit(
-    async output => {
-      const percent = output.progressAfter;
-      if (isEmptyStep(output)) {
-        form.setError('note', {message: t('works.step.contentRequired')});
-      } else if (
-        !step &&
-        project &&
-        percent !== null &&
-        percent < project.progressPercent
-      ) {
-        lowerProgressSheet.open({
-          percent,
-          onConfirm: () => storeStep(output, true),
-        });
-      } else {
-        await storeStep(output, false);
-      }
-    },
-    () => showToast(t('common.validation.summary')),
+  const submitStep = async (output: StepFormOutput) => {
+    const {rowsDone = 0, progressPercent = 0} = project ?? {};
+    const rowDifference = (output.rowsAdded ?? 0) - (step?.rowsAdded ?? 0);
+    const percent = output.progressAfter;
+
+    if (isEmptyStep(output)) {
+      form.setError('note', {message: t('works.step.contentRequired')});
+    } else if (rowsDone + rowDifference > MAX_PROJECT_ROWS) {
+      form.setError('rowsAdded', {message: t('errors.too_many_rows')});
+    } else if (!step && percent !== null && percent < progressPercent) {
+      lowerProgressSheet.open({
+        percent,
+        onConfirm: () => storeStep(output, true),
+      });
+    } else {
+      await storeStep(output, false);
+    }
+  };
+
+  const saveStep = form.handleSubmit(submitStep, () =>
+    showToast(t('common.validation.summary')),
   );
 
-  return {form, picker, project, step, lowerProgressSheet, saveStep};
+  return {
+    form,
+    picker,
+    project,
+    step,
+    countedRows,
+    lowerProgressSheet,
+    saveStep,
+  };
 };

@@ -3,46 +3,17 @@ import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, useWindowDimensions, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {
-  fitContainer,
-  Gallery,
-  type GalleryRefType,
-} from 'react-native-zoom-toolkit';
+import {Gallery, type GalleryRefType} from 'react-native-zoom-toolkit';
 
 import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/IconButton';
-import {Photo} from '../../../components/Photo';
 import type {RootScreenProps} from '../../../navigation/types';
 import {createThemedStyles} from '../../../styles/theme';
 import {sizes, spacing} from '../../../styles/tokens';
 import {CoverButton} from './CoverButton';
-
-interface FullSizePhotoProps {
-  photoId: string;
-}
-
-/** Has the photo's own proportions, because the gallery limits panning to its child's bounds. */
-const FullSizePhoto = ({photoId}: FullSizePhotoProps) => {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const windowSize = useWindowDimensions();
-  const [aspectRatio, setAspectRatio] = useState(
-    windowSize.width / windowSize.height,
-  );
-
-  return (
-    <Photo
-      photoId={photoId}
-      label={t('works.photos.photo')}
-      displayWidth={Infinity}
-      contentFit="contain"
-      onLoad={({source}) => setAspectRatio(source.width / source.height)}
-      style={[styles.photo, fitContainer(aspectRatio, windowSize)]}
-    />
-  );
-};
+import {FullSizePhoto} from './FullSizePhoto';
 
 const renderPhoto = (photoId: string) => <FullSizePhoto photoId={photoId} />;
 
@@ -125,7 +96,6 @@ export const PhotoViewerScreen = ({
 
 const useStyles = createThemedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.viewerBackground},
-  photo: {backgroundColor: colors.viewerBackground},
   bar: {
     position: 'absolute',
     left: sizes.screenMargin,
