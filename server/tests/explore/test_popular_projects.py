@@ -45,6 +45,25 @@ def test_like_counts_for_exactly_30_days(owner, create_likes, list_titles, age, 
     assert list_titles() == expected_titles
 
 
+@pytest.mark.parametrize("path", ["/projects/{id}/like", "/me"])
+def test_like_leaves_count_with_its_record_or_account(owner, other_client, list_titles, path):
+    project = create_public_project(owner)
+    other_client.post(f"/projects/{project.id}/like")
+
+    other_client.delete(path.format(id=project.id))
+
+    assert list_titles() == []
+
+
+def test_repeated_like_counts_once(owner, other_client, get_trends):
+    url = f"/projects/{create_public_project(owner).id}/like"
+    other_client.post(url)
+
+    other_client.post(url)
+
+    assert get_trends()["projects"][0]["recentLikeCount"] == 1
+
+
 def test_recent_like_ranks_inactive_project(owner, now, create_likes, list_titles):
     project = create_public_project(owner, title="Hat")
     save_record(project, last_step_at=now - timedelta(days=400))

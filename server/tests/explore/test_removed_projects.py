@@ -3,7 +3,7 @@
 import pytest
 
 
-@pytest.fixture(params=["private", "hidden", "deleted"])
+@pytest.fixture(params=["private", "hidden", "deleted", "account_deleted"])
 def remove_project(request, owner_client, editor_client, create_projects, create_likes, get_trends):
     (project,) = create_projects()
     create_likes(project)
@@ -15,6 +15,7 @@ def remove_project(request, owner_client, editor_client, create_projects, create
         "private": lambda: owner_client.patch(url, json={"visibility": "private"}),
         "hidden": lambda: editor_client.put(f"{url}/hidden"),
         "deleted": lambda: owner_client.delete(url),
+        "account_deleted": lambda: owner_client.delete("/me"),
     }[request.param]
 
 

@@ -24,6 +24,7 @@ export interface ModerationCardProps<Item> {
 interface PagedQuery<Item> extends Paging {
   currentData?: {pages: {items: Item[]}[]};
   fulfilledTimeStamp?: number;
+  isFetchNextPageError: boolean;
   refetch: () => PromiseLike<unknown>;
 }
 
@@ -52,9 +53,10 @@ export const ModerationList = <Item,>({
     );
   }
 
+  const hasRefreshFailed = query.isError && !query.isFetchNextPageError;
   return (
     <>
-      {query.isError && query.fulfilledTimeStamp !== undefined && (
+      {hasRefreshFailed && query.fulfilledTimeStamp !== undefined && (
         <View style={styles.banner}>
           <OfflineCopyBanner
             savedAt={new Date(query.fulfilledTimeStamp).toISOString()}
