@@ -11,4 +11,9 @@ export class FakeSharing implements Sharing {
   async shareDownload(request: DownloadRequest): Promise<void> {
     this.sharedDownloads.push(request);
   }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.sharedImageNames.length = 0;
+    this.sharedDownloads.length = 0;
+  }
 }

@@ -21,4 +21,6 @@ export const sharing: Sharing = {
     }
     downloadFile(URL.createObjectURL(await response.blob()), fileName);
   },
+
+  async deleteSharedFiles() {},
 };

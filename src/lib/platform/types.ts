@@ -109,13 +109,15 @@ export interface DownloadRequest {
   mimeType: string;
 }
 
-/** Each method opens the share sheet, and resolves when it closes, also if the user cancels. */
+/** Each `share` method opens the share sheet, and resolves when it closes, also if the user cancels. */
 export interface Sharing {
   shareViewAsImage(
     view: RefObject<View | null>,
     fileName: string,
   ): Promise<void>;
   shareDownload(request: DownloadRequest): Promise<void>;
+  /** Deletes the app's copy of what it shared last. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface DatePickerProps {

@@ -100,6 +100,7 @@ export const deleteLocalAccount =
       await deleteAllDocuments(platform.storage, userId);
       await platform.photoFiles.deleteAllFiles(userId);
     }
+    await platform.sharing.deleteSharedFiles();
   };
 
 /** Revokes the token if the server is reachable, and signs out on the device in any case. */

@@ -63,4 +63,6 @@ export const sharing: Sharing = {
     }
     await openShareSheet(path, request.mimeType);
   },
+
+  deleteSharedFiles: () => deleteIfExists(SHARE_DIRECTORY),
 };
