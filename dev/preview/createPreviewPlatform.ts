@@ -1,4 +1,7 @@
-import type {Platform} from '../../src/lib/platform/types';
+import type {
+  NotificationPermission,
+  Platform,
+} from '../../src/lib/platform/types';
 import {FakeDevice} from '../fakes/FakeDevice';
 import {FakeImageCache} from '../fakes/FakeImageCache';
 import {FakeKeychain} from '../fakes/FakeKeychain';
@@ -26,6 +29,13 @@ class BrowserDevice extends FakeDevice {
   }
 }
 
+const getNotificationPermission = (): NotificationPermission => {
+  if (isSwitchOn('areNotificationsDenied')) {
+    return 'blocked';
+  }
+  return isSwitchOn('isNotificationPromptPending') ? 'requestable' : 'granted';
+};
+
 const assertOnline = (): void => {
   if (isSwitchOn('isOffline')) {
     throw new TypeError('the isOffline switch is on');
@@ -51,9 +61,7 @@ export const createPreviewPlatform = (): Platform => {
   const applySwitches = () => {
     device.setOnline(navigator.onLine && !isSwitchOn('isOffline'));
     permissions.isCameraGranted = !isSwitchOn('isCameraDenied');
-    permissions.notificationPermission = isSwitchOn('areNotificationsDenied')
-      ? 'blocked'
-      : 'granted';
+    permissions.notificationPermission = getNotificationPermission();
   };
   applySwitches();
   ['storage', 'online', 'offline'].forEach(eventName =>

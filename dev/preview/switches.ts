@@ -3,6 +3,7 @@
 export const SWITCH_LABELS = {
   isOffline: 'Offline',
   isCameraDenied: 'Camera denied',
+  isNotificationPromptPending: 'Notifications not asked yet',
   areNotificationsDenied: 'Notifications denied',
   areUploadsFailing: 'Photo uploads fail',
 };

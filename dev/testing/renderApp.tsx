@@ -1,3 +1,5 @@
+import {setTimeout as delay} from 'node:timers/promises';
+
 import {CommonActions} from '@react-navigation/native';
 import {act, render, screen, userEvent} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -42,6 +44,8 @@ interface RenderOptions extends RouteOptions {
 }
 
 const TAB_NAMES = ['Works', 'Feed', 'Explore', 'Articles', 'Me'];
+// The tab navigator updates its state once more, 32 ms after a transition.
+const TRANSITION_END_MS = 80;
 const WINDOW_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 47, right: 0, bottom: 34, left: 0},
@@ -98,6 +102,7 @@ export const launchApp = async (
       ? CommonActions.navigate('Tabs', {screen: initialRoute, params})
       : CommonActions.navigate(initialRoute, params);
     await act(async () => navigationRef.dispatch(action));
+    await act(() => delay(TRANSITION_END_MS));
   }
 };
 

@@ -39,6 +39,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout, as on a phone, so its lists keep their position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .notification {
         position: fixed;
         z-index: 100000;
