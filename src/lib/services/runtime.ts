@@ -15,6 +15,7 @@ import {registerNotificationListeners} from './notifications';
 import {registerPersistence} from './persistence';
 import {registerPhotoPrefetch} from './photoPrefetch';
 import {registerReportCacheListeners} from './reportCache';
+import {registerCounterCleanup} from './rowCounter';
 import {registerSessionListeners, restoreSession} from './session';
 import {registerSyncLoop} from './syncLoop';
 
@@ -50,6 +51,11 @@ export const createRuntime = (platform: Platform) => {
     }
   };
 
+  const handleForeground = () => {
+    store.dispatch(appForegrounded());
+    store.dispatch(baseApi.internalActions.onFocus());
+  };
+
   /** Restores the session and starts syncing. Returns a function that stops every service. */
   const startServices = () => {
     registerPersistence(listeners.startListening);
@@ -58,12 +64,12 @@ export const createRuntime = (platform: Platform) => {
     registerPhotoPrefetch(listeners.startListening);
     registerNotificationListeners(listeners.startListening);
     registerReportCacheListeners(listeners.startListening);
+    registerCounterCleanup(listeners.startListening);
     const unsubscribeFromConnectivity = platform.device.onConnectivityChange(
       handleConnectivityChange,
     );
-    const unsubscribeFromForeground = platform.device.onForeground(() =>
-      store.dispatch(appForegrounded()),
-    );
+    const unsubscribeFromForeground =
+      platform.device.onForeground(handleForeground);
     void store.dispatch(restoreSession());
 
     return () => {
