@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import {useEffect, useMemo, useState} from 'react';
 
 import {loadNextPage, type Paging} from '../../components/PagingFooter';
@@ -37,7 +38,8 @@ const usePagesAcrossSignIn = (
 
   const isReloading =
     isSignedIn &&
-    visitorFeed?.params === params &&
+    visitorFeed !== undefined &&
+    isEqual(visitorFeed.params, params) &&
     !paging.isError &&
     (!pages || (paging.hasNextPage && pages.length < visitorFeed.pages.length));
 

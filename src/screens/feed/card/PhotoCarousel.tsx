@@ -40,6 +40,7 @@ const PhotoPager = ({project, onPress}: PhotoCarouselProps) => {
       <ScrollView
         horizontal
         pagingEnabled
+        scrollsToTop={false}
         scrollEnabled={total > 1}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
