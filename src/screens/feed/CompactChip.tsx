@@ -69,5 +69,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceMuted,
   },
   label: {flexShrink: 1},
-  dot: {width: 14, height: 14, borderRadius: radii.pill},
+  // The outline shows a yarn that has the pill's color.
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.controlTrack,
+  },
 }));

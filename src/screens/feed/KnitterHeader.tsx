@@ -23,6 +23,7 @@ interface KnitterHeaderProps {
 
 const AVATAR_SIZE = 80;
 const STRIPES_HEIGHT = 96;
+const STITCH_WIDTH = 12;
 const MAX_STRIPE_COUNT = 6;
 
 export const KnitterHeader = ({profile, projects}: KnitterHeaderProps) => {
@@ -37,12 +38,19 @@ export const KnitterHeader = ({profile, projects}: KnitterHeaderProps) => {
   return (
     <View style={styles.header}>
       <View style={styles.stripes}>
+        {yarns.length === 0 && (
+          <YarnSwatch
+            colorFamily="white"
+            stitchWidth={STITCH_WIDTH}
+            style={styles.stripe}
+          />
+        )}
         {yarns.map(({colorFamily, colorHex}) => (
           <YarnSwatch
             key={colorFamily}
             colorFamily={colorFamily}
             colorHex={colorHex}
-            stitchWidth={12}
+            stitchWidth={STITCH_WIDTH}
             style={styles.stripe}
           />
         ))}
