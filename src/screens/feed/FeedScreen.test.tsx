@@ -121,7 +121,7 @@ describe('paging', () => {
     await screen.findByText('Cable Hat');
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
 
-    await user.press(screen.getByRole('tab', {name: 'Feed'}));
+    await user.press(screen.getByRole('button', {name: /^Feed/}));
 
     await waitFor(() =>
       expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({y: 0})),

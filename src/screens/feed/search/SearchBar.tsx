@@ -1,12 +1,12 @@
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
-import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {SearchField} from '../../../components/SearchField';
 import {limits} from '../../../lib/api/generatedLimits';
+import {useAndroidBack} from '../../../lib/hooks/useAndroidBack';
 import {spacing} from '../../../styles/tokens';
 import type {FeedSearch} from './useFeedSearch';
 
@@ -25,10 +25,8 @@ export const SearchBar = ({
   const {t} = useTranslation();
   const {filterCount, isStartPanelVisible, params, submit, text} = search;
 
-  const handleCancel = useCallback(
-    () => submit({...params, q: undefined}),
-    [params, submit],
-  );
+  const handleCancel = () => submit({...params, q: undefined});
+  useAndroidBack(isStartPanelVisible, handleCancel);
 
   const handleSubmit = () => {
     submit({...params, q: text});
@@ -36,15 +34,6 @@ export const SearchBar = ({
       onRepeat();
     }
   };
-
-  useEffect(() => {
-    if (isStartPanelVisible && Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        handleCancel();
-        return true;
-      }).remove;
-    }
-  }, [handleCancel, isStartPanelVisible]);
 
   return (
     <View style={styles.bar}>
