@@ -2,13 +2,14 @@
 
 import logging
 import os
+from pathlib import Path
 
 import click
 from flask import Flask
 from flask_cors import CORS
-from sqlalchemy import select
+from sqlalchemy import make_url, select
 
-from dev.databases import SERVER_DIRECTORY, get_database_url, prepare_database
+from dev.databases import get_database_url, prepare_database
 from dev.seed import seed_database
 from dev.seed.logins import TEST_LOGINS
 from dev.settings import build_settings
@@ -22,8 +23,14 @@ from purlbook.request_logging import configure_logging
 from purlbook.scheduler import create_scheduler
 
 
+def get_media_directory() -> Path:
+    """Return a directory outside the checkout, because the database outlives the checkout too."""
+    url = make_url(get_database_url())
+    return Path(click.get_app_dir("purlbook")) / f"{url.host}-{url.port or 5432}-{url.database}"
+
+
 def create_development_app() -> Flask:
-    settings = build_settings(get_database_url(), SERVER_DIRECTORY / "dev" / "media")
+    settings = build_settings(get_database_url(), get_media_directory())
     mailer = FakeMailer()
     photo_storage = DiskPhotoStorage(settings.media_directory)
     app = create_app(settings, mailer, DatabasePushGateway(), photo_storage)
@@ -51,6 +58,7 @@ def prepare_development_database() -> None:
             print("Seeding the development database...", flush=True)
             seed_database()
 
+    print(f"Photos are stored in {get_media_directory()}")
     print("Test logins (the code appears in this terminal and beside the preview):")
     for login in TEST_LOGINS:
         print(f"  {login.email:<22}{login.description}")
