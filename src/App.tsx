@@ -31,10 +31,12 @@ const AppContent = () => {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle={isDarkTheme ? 'light-content' : 'dark-content'} />
-      <ErrorBoundary>
-        {sessionStatus === 'ready' && <RootNavigator />}
-        {sessionStatus === 'storageError' && <StorageErrorScreen />}
-      </ErrorBoundary>
+      {sessionStatus === 'ready' && (
+        <ErrorBoundary>
+          {hasRestarted => <RootNavigator isLaunchLinkIgnored={hasRestarted} />}
+        </ErrorBoundary>
+      )}
+      {sessionStatus === 'storageError' && <StorageErrorScreen />}
       <Toast />
     </GestureHandlerRootView>
   );

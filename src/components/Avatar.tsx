@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import {StyleSheet, Text, View} from 'react-native';
 
+import LogoMark from '../../assets/icons/logo_mark.svg';
 import type {UserSummary} from '../lib/api/generated';
 import {avatarColors, fonts, lightColors} from '../styles/tokens';
 import {Photo} from './Photo';
@@ -31,11 +32,15 @@ export const Avatar = ({user, size}: AvatarProps) => {
         shape,
         {backgroundColor: avatarColors[colorIndex]},
       ]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.initial, {fontSize: size * 0.44}]}>
-        {characters[0]?.toUpperCase()}
-      </Text>
+      {user.nickname ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initial, {fontSize: size * 0.44}]}>
+          {characters[0]?.toUpperCase()}
+        </Text>
+      ) : (
+        <LogoMark width={size / 2} height={size / 2} />
+      )}
     </View>
   );
 };

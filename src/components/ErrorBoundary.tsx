@@ -11,8 +11,13 @@ interface RecoveryScreenProps {
   onRestart: () => void;
 }
 
+interface ErrorBoundaryProps {
+  children: (hasRestarted: boolean) => ReactNode;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
+  hasRestarted: boolean;
 }
 
 const RecoveryScreen = ({onRestart}: RecoveryScreenProps) => {
@@ -36,20 +41,22 @@ const RecoveryScreen = ({onRestart}: RecoveryScreenProps) => {
 
 /** Catches rendering errors. The store lives above it, so pending writes keep syncing. */
 export class ErrorBoundary extends Component<
-  {children: ReactNode},
+  ErrorBoundaryProps,
   ErrorBoundaryState
 > {
-  state = {hasError: false};
+  state = {hasError: false, hasRestarted: false};
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
+  static getDerivedStateFromError(): Partial<ErrorBoundaryState> {
     return {hasError: true};
   }
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <RecoveryScreen onRestart={() => this.setState({hasError: false})} />
+      <RecoveryScreen
+        onRestart={() => this.setState({hasError: false, hasRestarted: true})}
+      />
     ) : (
-      this.props.children
+      this.props.children(this.state.hasRestarted)
     );
   }
 }

@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(colors => ({
     width: '100%',
     height: '100%',
     // Android hides a fully transparent view from screen readers.
-    opacity: 0.01,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
   },
   wheelItem: {fontFamily: fonts.sans, color: colors.text},
 }));

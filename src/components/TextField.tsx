@@ -14,6 +14,8 @@ export interface TextFieldProps
   value: string;
   /** Shows a count. Longer text is kept, so pasting loses nothing; validation reports it. */
   characterLimit?: number;
+  /** For one long line, such as a caption, which wraps instead of scrolling sideways. */
+  isWrapping?: boolean;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -24,6 +26,8 @@ export const TextField = ({
   error,
   style,
   characterLimit,
+  isWrapping,
+  multiline,
   trailing,
   onFocus,
   onBlur,
@@ -59,8 +63,10 @@ export const TextField = ({
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
+          multiline={multiline || isWrapping}
+          submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
           // A multiline field grows instead, so that the form scrolls its caret above the keyboard.
-          scrollEnabled={!inputProps.multiline}
+          scrollEnabled={!multiline && !isWrapping}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           onFocus={event => {
@@ -71,7 +77,11 @@ export const TextField = ({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            isWrapping && styles.wrappingInput,
+            multiline && styles.multilineInput,
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -91,6 +101,7 @@ const useStyles = createThemedStyles(colors => ({
     fontSize: typography.body.fontSize,
     color: colors.text,
   },
+  wrappingInput: {paddingVertical: spacing.medium},
   multilineInput: {
     minHeight: 104,
     paddingVertical: spacing.medium,

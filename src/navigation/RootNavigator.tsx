@@ -41,6 +41,11 @@ import {linking, navigationRef} from './linking';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
+interface RootNavigatorProps {
+  /** Starts on Works, because the screen of the link that launched the app may be the one that crashed. */
+  isLaunchLinkIgnored: boolean;
+}
+
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // Editors are pushed with a slide-up animation instead of being presented as native modals,
@@ -62,7 +67,7 @@ const buildTheme = (baseTheme: Theme, {background}: Colors): Theme => ({
 const LIGHT_THEME = buildTheme(DefaultTheme, lightColors);
 const DARK_THEME = buildTheme(DarkTheme, darkColors);
 
-export const RootNavigator = () => {
+export const RootNavigator = ({isLaunchLinkIgnored}: RootNavigatorProps) => {
   const isDarkTheme = useIsDarkTheme();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isEditor = useAppSelector(selectIsEditor);
@@ -71,6 +76,9 @@ export const RootNavigator = () => {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={
+        isLaunchLinkIgnored ? {routes: [{name: 'Tabs'}]} : undefined
+      }
       theme={isDarkTheme ? DARK_THEME : LIGHT_THEME}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

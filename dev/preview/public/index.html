@@ -44,6 +44,17 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A phone draws Korean titles in the system font's semibold. */
+      @font-face {
+        font-family: Figtree-SemiBold;
+        src: local('Noto Sans CJK KR Bold'), local('AppleSDGothicNeo-SemiBold');
+        unicode-range: U+AC00-D7A3;
+      }
+      @font-face {
+        font-family: Fraunces-SemiBold;
+        src: local('Noto Sans CJK KR Bold'), local('AppleSDGothicNeo-SemiBold');
+        unicode-range: U+AC00-D7A3;
+      }
       .notification {
         position: fixed;
         z-index: 100000;
