@@ -1,5 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
 
+import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {
   buildPage,
   buildProject,
@@ -7,7 +9,8 @@ import {
   buildStep,
   buildUser,
 } from '../../../dev/testing/exampleData';
-import {renderApp, restartApp} from '../../../dev/testing/renderApp';
+import {launchApp, renderApp, restartApp} from '../../../dev/testing/renderApp';
+import {storeSession} from '../../lib/services/session';
 
 const renderMe = options => renderApp({initialRoute: 'Me', ...options});
 
@@ -48,6 +51,17 @@ test('counts come from the diary on the device while offline', async () => {
   expect(screen.getByLabelText('Finished: 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Steps: 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Likes: 7')).toBeOnTheScreen();
+});
+
+test('no counts are shown while the diary has never synced', async () => {
+  const platform = createFakePlatform();
+  await storeSession(platform, {user: buildUser(), token: 'token'});
+  platform.device.setOnline(false);
+
+  await launchApp(platform, {initialRoute: 'Me'});
+  await screen.findByText('Tap to try again');
+
+  expect(screen.queryByText('Projects')).not.toBeOnTheScreen();
 });
 
 test('a knitter has no editor area', async () => {
@@ -92,6 +106,18 @@ test('the preview loads on retry after a failure', async () => {
   );
 
   await user.press(retryHint);
+
+  expect(await screen.findByLabelText('Moss Cowl')).toBeOnTheScreen();
+});
+
+test('pulling down reloads the preview', async () => {
+  const {server} = await renderMe({handlers: buildLikesHandler()});
+  await screen.findByText('Nothing liked yet');
+  server.setHandler('GET /me/likes', () =>
+    buildPage([buildProjectCard({title: 'Moss Cowl'})]),
+  );
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
   expect(await screen.findByLabelText('Moss Cowl')).toBeOnTheScreen();
 });

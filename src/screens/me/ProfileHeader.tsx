@@ -37,7 +37,9 @@ export const ProfileHeader = ({user}: ProfileHeaderProps) => {
           </View>
         </View>
         <View style={styles.texts}>
-          <AppText variant="headline">{user.nickname}</AppText>
+          <AppText variant="headline" numberOfLines={2}>
+            {user.nickname}
+          </AppText>
           <AppText variant="caption" color="textMuted">
             {t('me.memberSince', {
               month: formatDate(user.createdAt, 'monthYear'),
