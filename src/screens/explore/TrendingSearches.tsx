@@ -2,9 +2,9 @@ import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
 import {IconTile, TILE_STYLE} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
+import {SectionHeader} from '../../components/SectionHeader';
 import {YarnSwatch} from '../../components/YarnSwatch';
 import type {FeedParams} from '../../navigation/types';
 import {spacing} from '../../styles/tokens';
@@ -29,9 +29,7 @@ export const TrendingSearches = ({onSelect}: TrendingSearchesProps) => {
   const usedColors = trends.colors.filter(color => color.projectCount > 0);
   return (
     <View>
-      <AppText role="heading" variant="cardTitle">
-        {t('explore.trending.title')}
-      </AppText>
+      <SectionHeader title={t('explore.trending.title')} />
       <View style={styles.rows}>
         {trends.brands.slice(0, BRAND_ROW_COUNT).map(({name, projectCount}) => (
           <ListRow

@@ -60,10 +60,10 @@ test('pulling down reloads the trends', async () => {
 
 test('returning to the tab reloads the trends', async () => {
   const {user, server} = await renderLoadedExplore();
-  await user.press(screen.getByRole('tab', {name: 'Works'}));
+  await user.press(screen.getByRole('button', {name: 'Works'}));
   server.setHandler('GET /explore', createBrandHandler('Birch'));
 
-  await user.press(screen.getByRole('tab', {name: 'Explore'}));
+  await user.press(screen.getByRole('button', {name: 'Explore'}));
 
   expect(await screen.findByText('Birch')).toBeOnTheScreen();
 });

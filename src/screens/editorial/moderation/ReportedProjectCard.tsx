@@ -25,9 +25,9 @@ const ReasonSummary = ({reason, flagCount, notes}: FlagReasonSummary) => {
   const {t} = useTranslation();
 
   return (
-    <View>
+    <View style={styles.summary}>
       <View style={styles.reason}>
-        <AppText variant="control" style={styles.reasonName}>
+        <AppText variant="bodyStrong" style={styles.reasonName}>
           {t(`knitting.flagReason.${reason}`)}
         </AppText>
         <AppText variant="caption" color="textMuted">
@@ -102,7 +102,8 @@ export const ReportedProjectCard = ({
 };
 
 const styles = StyleSheet.create({
-  reason: {flexDirection: 'row', gap: spacing.small},
+  summary: {gap: spacing.tiny},
+  reason: {flexDirection: 'row', alignItems: 'center', gap: spacing.small},
   reasonName: {flex: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
   action: {flexGrow: 1, minWidth: '45%'},
