@@ -48,7 +48,8 @@ describe('typing', () => {
 
     fireEvent.changeText(getSearchField(), '숄');
 
-    await waitFor(() => expect(listFeedQueries().at(-1)).toEqual({q: '숄'}));
+    await screen.findByText("That's every match.");
+    expect(listFeedQueries().at(-1)).toEqual({q: '숄'});
   });
 
   test('keeps later results when an earlier response arrives late', async () => {
