@@ -24,7 +24,7 @@ const FirstReportTeaser = () => {
   return (
     <ReportTeaser
       caption={t('reports.title')}
-      title={t('reports.first.title')}
+      title={t('reports.first.cardTitle')}
       message={firstReportText}
       actionLabel={t('reports.first.learnMore')}
       character={SAMPLE_CHARACTER}

@@ -1,10 +1,12 @@
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {faCalendarWeek} from '@fortawesome/free-solid-svg-icons/faCalendarWeek';
 import {StackActions, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {Button} from '../../../components/Button';
 import {ListCard} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
 import {IconTile, TILE_STYLE} from '../../../components/IconTile';
@@ -17,6 +19,7 @@ import {YarnSwatch} from '../../../components/YarnSwatch';
 import type {ReportDetail} from '../../../lib/api/generated';
 import {getPreviousWeekStart} from '../../../lib/domain/reportWeeks';
 import {useSheet} from '../../../lib/hooks/useSheet';
+import {useOpenTab} from '../../../navigation/useOpenTab';
 import {createThemedStyles} from '../../../styles/theme';
 import {radii, sizes, spacing} from '../../../styles/tokens';
 import {NotificationInvitation} from './NotificationInvitation';
@@ -47,7 +50,9 @@ export const ReportContent = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const shareSheet = useSheet();
+  const [isScrolled, setIsScrolled] = useState(false);
   const {weekStart, topColorFamily, previousWeek, photos} = report;
 
   const openPreviousWeek = () =>
@@ -57,7 +62,12 @@ export const ReportContent = ({
 
   return (
     <Screen isFullBleed>
-      <View style={[styles.header, {paddingTop: insets.top}]}>
+      <View
+        style={[
+          styles.header,
+          isScrolled && styles.scrolledHeader,
+          {paddingTop: insets.top},
+        ]}>
         <NavigationHeader
           title={formatWeekRange(weekStart)}
           actions={
@@ -69,7 +79,12 @@ export const ReportContent = ({
           }
         />
       </View>
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={event =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > 0)
+        }>
         <View style={styles.hero}>
           <ReportHero
             report={report}
@@ -102,6 +117,13 @@ export const ReportContent = ({
           </ListCard>
         )}
         <NotificationInvitation />
+        {report.characterKey === 'sleepy_sheep' && (
+          <Button
+            label={t('reports.openWorks')}
+            variant="secondary"
+            onPress={() => openTab({screen: 'Works'})}
+          />
+        )}
         {photos.length > 0 && <WeekPhotos photos={photos} />}
       </ScreenScrollView>
       <ShareReportSheet controller={shareSheet} report={report} />
@@ -110,7 +132,12 @@ export const ReportContent = ({
 };
 
 const useStyles = createThemedStyles(colors => ({
-  header: {backgroundColor: colors.surfaceTinted},
+  header: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surfaceTinted,
+    backgroundColor: colors.surfaceTinted,
+  },
+  scrolledHeader: {borderBottomColor: colors.border},
   content: {gap: spacing.medium, paddingTop: 0},
   hero: {
     marginTop: -OVERSCROLL_HEIGHT,

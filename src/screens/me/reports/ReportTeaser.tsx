@@ -21,6 +21,8 @@ export const TEASER_HEIGHT = 164;
 const MAX_PORTRAIT_SIZE = TEASER_HEIGHT - 2 * spacing.large;
 const COMPACT_PORTRAIT_SIZE = 96;
 const MIN_REGULAR_WIDTH = 370;
+// Keeps the objects in an illustration's lower corners inside the circle.
+const CHARACTER_SCALE = 0.78;
 
 /** The layout of the report card on Me. */
 export const ReportTeaser = ({
@@ -64,7 +66,7 @@ export const ReportTeaser = ({
         </View>
       </View>
       <View style={[styles.portrait, {width: size, height: size}]}>
-        <Character appearance={character} size={size * 0.84} />
+        <Character appearance={character} size={size * CHARACTER_SCALE} />
       </View>
     </AppPressable>
   );
@@ -91,6 +93,7 @@ const useStyles = createThemedStyles(colors => ({
   portrait: {
     alignItems: 'center',
     justifyContent: 'center',
+    paddingBottom: spacing.small,
     borderRadius: radii.pill,
     // The circle is paper-colored in both themes.
     backgroundColor: lightColors.background,
