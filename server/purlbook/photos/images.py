@@ -11,6 +11,8 @@ from purlbook.photos.schemas import PhotoWidth
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 MAX_SIDE_PIXELS = 2048
+# Below MAX_SIDE_PIXELS, so that a camera's usual 4,000 or 4,032 pixels decode at half size.
+MIN_REDUCED_SIDE_PIXELS = 2000
 JPEG_QUALITY = 80
 # Descending, because each variant is resized from the previous one.
 VARIANT_WIDTHS = sorted(PhotoWidth, reverse=True)
@@ -49,6 +51,13 @@ def apply_orientation(image: Image.Image) -> Image.Image:
     return image.transpose(TRANSPOSITION_BY_ORIENTATION[orientation])
 
 
+def request_reduced_decoding(image: Image.Image) -> None:
+    """Let the decoder scale by 1/2, 1/4 or 1/8 so that it never holds all the pixels."""
+    is_landscape = image.width > image.height
+    min_size = (MIN_REDUCED_SIDE_PIXELS, 1) if is_landscape else (1, MIN_REDUCED_SIDE_PIXELS)
+    image.draft(None, min_size)
+
+
 def decode_jpeg(data: bytes) -> Image.Image:
     """Return the upright image in `data`, at most MAX_SIDE_PIXELS on its long side."""
     if len(data) > MAX_FILE_BYTES:
@@ -57,6 +66,7 @@ def decode_jpeg(data: bytes) -> Image.Image:
         image = Image.open(BytesIO(data), formats=["JPEG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise PhotoTooLargeError
+        request_reduced_decoding(image)
         image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS), Image.Resampling.LANCZOS)
         # `thumbnail` decodes only an image that it shrinks.
         image.load()
@@ -81,9 +91,9 @@ def encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
 
 
 def process_image(data: bytes) -> ProcessedImage:
-    decoded_image = decode_jpeg(data)
-    icc_profile = get_icc_profile(decoded_image)
-    image = decoded_image.convert("RGB")
+    image = decode_jpeg(data)
+    icc_profile = get_icc_profile(image)
+    image = image.convert("RGB")
     # `save` copies the JPEG comment from `info`.
     image.info.clear()
 

@@ -1,6 +1,7 @@
 """Photo upload and access control."""
 
 import secrets
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
@@ -18,10 +19,13 @@ from purlbook.rate_limits import RateLimit, consume_rate_limit
 from purlbook.visibility import is_project_visible_to
 
 UPLOAD_LIMIT = RateLimit("uploads per user", max_count=300, window=timedelta(hours=1))
+# A decoded photo takes tens of megabytes, which the allocator then keeps for the decoding thread.
+# With one such thread, a process's memory does not grow with its number of request threads.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 
 def store_photo(owner: User, photo_id: UUID, data: bytes) -> Photo:
-    image = process_image(data)
+    image = IMAGE_EXECUTOR.submit(process_image, data).result()
     storage_key = secrets.token_hex(16)
     photo_storage = get_dependencies().photo_storage
     photo_storage.save_variants(storage_key, image.variants)
