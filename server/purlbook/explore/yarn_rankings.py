@@ -12,8 +12,9 @@ from sqlalchemy import ARRAY, SQLColumnExpression, Text, any_, func, literal, se
 
 from purlbook.database import db
 from purlbook.explore.window import is_project_counted
-from purlbook.models import Project, Yarn
+from purlbook.models import Project, SearchTerm, Yarn
 from purlbook.models.enums import ColorFamily
+from purlbook.models.search_term import SearchTermKind
 
 TOP_BRAND_COUNT = 10
 SPELLING_SAMPLE_SIZE = 25
@@ -56,7 +57,11 @@ def rank_colors(now: datetime) -> list[RankingEntry]:
 
 
 def load_brand_names(brand_keys: Sequence[str], now: datetime) -> dict[str, str]:
-    """Return the most frequent spelling of each of `brand_keys` in its latest counted projects."""
+    """Return the most frequent public spelling of each of `brand_keys`.
+
+    The candidates are the spellings of its latest counted projects, so none is private. The search
+    vocabulary counts their use in all public projects; until it has, the sample decides.
+    """
     brands = func.unnest(literal(brand_keys, ARRAY(Text))).table_valued("key").render_derived()
     latest_projects = (
         select(Project.id)
@@ -65,13 +70,19 @@ def load_brand_names(brand_keys: Sequence[str], now: datetime) -> dict[str, str]
         .limit(SPELLING_SAMPLE_SIZE)
         .lateral()
     )
+    use_count = (
+        select(SearchTerm.use_count)
+        .where(SearchTerm.kind == SearchTermKind.BRAND, SearchTerm.label == Yarn.brand)
+        .scalar_subquery()
+    )
+    sample_count = func.count(Yarn.project_id.distinct())
     rows = db.session.execute(
         select(Yarn.brand_key, Yarn.brand)
         .join_from(brands, latest_projects, true())
         .join(Yarn, (Yarn.project_id == latest_projects.c.id) & (Yarn.brand_key == brands.c.key))
         .group_by(Yarn.brand_key, Yarn.brand)
         # On a tie, the C collation puts "Malabrigo" before "malabrigo".
-        .order_by(func.count(Yarn.project_id.distinct()).desc(), Yarn.brand.collate("C"))
+        .order_by(use_count.desc().nulls_last(), sample_count.desc(), Yarn.brand.collate("C"))
     )
 
     name_by_key: dict[str, str] = {}

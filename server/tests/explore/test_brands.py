@@ -11,6 +11,8 @@ from dev.factories import (
     create_step,
     save_record,
 )
+from purlbook.explore.yarn_rankings import SPELLING_SAMPLE_SIZE
+from purlbook.feed.vocabulary import recount_search_terms
 
 
 @pytest.fixture
@@ -60,6 +62,16 @@ def test_spellings_merge_under_most_frequent_one(create_projects, list_counts, n
     create_projects(2, brand=name)
 
     assert list_counts() == [(name, 3)]
+
+
+def test_latest_projects_do_not_outvote_most_frequent_spelling(create_projects, list_counts, now):
+    for project in create_projects(SPELLING_SAMPLE_SIZE, brand="Alder"):
+        save_record(project, last_step_at=now - timedelta(days=1))
+    create_projects(SPELLING_SAMPLE_SIZE - 1, brand="Alder Yarn")
+
+    recount_search_terms()
+
+    assert [name for name, _project_count in list_counts()] == ["Alder"]
 
 
 def test_longer_name_is_another_brand(create_projects, list_counts):
