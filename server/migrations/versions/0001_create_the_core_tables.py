@@ -170,6 +170,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_projects_hidden_at_id"),
+        "projects",
+        ["hidden_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("hidden"),
+    )
+    op.create_index(
         "ix_projects_public_last_step_at",
         "projects",
         ["last_step_at", "id"],
@@ -367,6 +374,8 @@ def upgrade() -> None:
     )
     # Free space in each page lets like_count updates skip index maintenance (HOT updates).
     op.execute("ALTER TABLE projects SET (fillfactor = 85)")
+    # A like clears its page's all-visible bit, which index-only scans need and only VACUUM sets.
+    op.execute("ALTER TABLE projects SET (autovacuum_vacuum_scale_factor = 0.01)")
 
 
 def downgrade() -> None:

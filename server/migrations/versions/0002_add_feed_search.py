@@ -54,6 +54,7 @@ def upgrade() -> None:
             "brand_keys",
             "color_families",
             "yarn_weights",
+            sa.text("(ARRAY[status])"),
         ],
         postgresql_using="gin",
         postgresql_where=IS_PUBLIC,

@@ -12,7 +12,8 @@ from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.feed.schemas import FeedQuery
 from purlbook.models import Project, User
-from purlbook.models.search_term import SEARCH_NGRAMS
+from purlbook.models.enums import ProjectStatus
+from purlbook.models.search_term import SEARCH_NGRAMS, STATUS_ARRAY
 from purlbook.search_text import build_brand_key, normalize_search_text
 from purlbook.visibility import is_project_listed_for
 
@@ -33,6 +34,8 @@ class Search:
     scope: Select[datetime, UUID]
     # What a project of the scope must match; empty for the plain feed.
     conditions: list[Condition]
+    # Implied by `conditions`, in the form that the search index holds.
+    index_conditions: list[Condition]
 
 
 def split_words(query_text: str) -> list[str]:
@@ -54,6 +57,15 @@ def build_scope(viewer: User | None, cursor: str | None) -> Select[datetime, UUI
     return scope
 
 
+def build_index_conditions(words: list[str], status: ProjectStatus | None) -> list[Condition]:
+    conditions = []
+    if ngrams := [ngram for word in words for ngram in extract_ngrams(word)]:
+        conditions.append(SEARCH_NGRAMS.contains(ngrams))
+    if status:
+        conditions.append(STATUS_ARRAY.contains([status]))
+    return conditions
+
+
 def build_search(viewer: User | None, query: FeedQuery) -> Search:
     words = split_words(query.q)
     conditions = [Project.search_text.contains(word, autoescape=True) for word in words]
@@ -68,13 +80,12 @@ def build_search(viewer: User | None, query: FeedQuery) -> Search:
     if query.active_within_days:
         window_start = get_utc_now() - timedelta(days=query.active_within_days)
         conditions.append(Project.last_step_at >= window_start)
-    return Search(words, build_scope(viewer, query.cursor), conditions)
+    scope = build_scope(viewer, query.cursor)
+    return Search(words, scope, conditions, build_index_conditions(words, query.status))
 
 
 def select_indexed_matches(search: Search, *extra_conditions: Condition) -> CTE:
-    matches = search.scope.where(*search.conditions, *extra_conditions)
-    if ngrams := [ngram for word in search.words for ngram in extract_ngrams(word)]:
-        matches = matches.where(SEARCH_NGRAMS.contains(ngrams))
+    matches = search.scope.where(*search.conditions, *search.index_conditions, *extra_conditions)
     # MATERIALIZED hides the caller's LIMIT, for which the planner would prefer a table scan.
     return matches.cte().prefix_with("MATERIALIZED")
 

@@ -1,6 +1,6 @@
 """Completes a partly typed brand, yarn line, colour name or pattern name."""
 
-from sqlalchemy import ColumnElement, Subquery, case, func, select, true
+from sqlalchemy import ColumnElement, Subquery, case, select, text, true
 
 from purlbook.database import db
 from purlbook.feed.highlights import build_segments
@@ -14,21 +14,20 @@ from purlbook.visibility import is_project_listed_for
 MAX_SUGGESTION_COUNT = 8
 # Leaves room for candidates that are other spellings of one value or are no longer listed.
 MAX_CANDIDATE_COUNT = 40
+CANDIDATE_ORDER = text("is_word_prefix DESC, use_count DESC, label")
 
 
 def select_candidates(query: SuggestionQuery) -> Subquery:
     """Rank the terms in which a word starts with the query text first, then by use."""
     key = build_term_key(query.q)
     is_word_prefix = (" " + SearchTerm.key).contains(f" {key}", autoescape=True)
-    order = (is_word_prefix.desc(), SearchTerm.use_count.desc(), SearchTerm.label)
     return (
-        select(SearchTerm.kind, SearchTerm.label, SearchTerm.key)
-        .add_columns(func.row_number().over(order_by=order).label("rank"))
+        select(SearchTerm, is_word_prefix.label("is_word_prefix"))
         .where(
             SearchTerm.kind.in_([query.kind] if query.kind else SuggestionKind),
             *(SearchTerm.key.contains(word, autoescape=True) for word in key.split()),
         )
-        .order_by(*order)
+        .order_by(CANDIDATE_ORDER)
         .limit(MAX_CANDIDATE_COUNT)
         .subquery()
     )
@@ -54,9 +53,7 @@ def is_candidate_listed(viewer: User | None, candidates: Subquery) -> ColumnElem
 def list_suggestions(viewer: User | None, query: SuggestionQuery) -> list[Suggestion]:
     candidates = select_candidates(query)
     terms = db.session.execute(
-        select(candidates)
-        .where(is_candidate_listed(viewer, candidates))
-        .order_by(candidates.c.rank)
+        select(candidates).where(is_candidate_listed(viewer, candidates)).order_by(CANDIDATE_ORDER)
     )
 
     # The first spelling of each value is the commonest.

@@ -26,6 +26,7 @@ class Project(Base):
         CheckConstraint("progress_mode = 'percent' OR rows_total IS NOT NULL", name="rows_mode"),
         CheckConstraint("like_count >= 0", name="like_count"),
         Index(None, "owner_id", "created_at", "id"),
+        Index(None, "hidden_at", "id", postgresql_where=text("hidden")),
         Index(
             "ix_projects_public_last_step_at",
             "last_step_at",

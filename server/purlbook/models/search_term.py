@@ -2,8 +2,8 @@
 
 from enum import StrEnum, auto
 
-from sqlalchemy import Index, Text, func
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Grouping, Index, Text, func
+from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.orm import Mapped, mapped_column
 
 from purlbook.database import Base
@@ -39,6 +39,8 @@ class SearchTerm(Base):
 
 # Every substring of 1 to 3 characters of each word. Migration 0002 defines the function.
 SEARCH_NGRAMS = func.extract_ngrams(Project.search_text.collate("C"), type_=ARRAY(Text))
+# GIN has no built-in operator class for a scalar.
+STATUS_ARRAY = array([Project.status])
 
 Index(
     "ix_projects_public_search",
@@ -46,6 +48,7 @@ Index(
     Project.brand_keys,
     Project.color_families,
     Project.yarn_weights,
+    Grouping(STATUS_ARRAY),
     postgresql_using="gin",
     postgresql_where=PUBLIC_INDEX_PREDICATE,
     # With a pending list, the write that flushes it stalls for hundreds of milliseconds.

@@ -93,6 +93,9 @@ def build_card(fields: dict[str, Any]) -> ProjectCard:
 
 def load_project_cards(viewer: User | None, project_ids: Sequence[UUID]) -> list[ProjectCard]:
     """Return cards in the order of `project_ids`, which `is_project_listed_for` has selected."""
+    if not project_ids:
+        return []
+
     parameters = {"viewer_id": viewer.id if viewer else None, "project_ids": list(project_ids)}
     rows = db.session.execute(CARD_QUERY, parameters)
     card_by_id = {row.id: build_card(row._asdict()) for row in rows}
