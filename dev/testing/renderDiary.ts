@@ -67,8 +67,11 @@ export const readStoredState = (platform: FakePlatform) =>
   readPersistedState(platform.storage, USER_ID);
 
 /** Resolves to the stored queue, once it holds at least `minCount` writes. */
-export const waitForQueuedWrites = (platform: FakePlatform, minCount = 1) =>
-  waitFor(async () => {
+export const waitForQueuedWrites = async (
+  platform: FakePlatform,
+  minCount = 1,
+) => {
+  const writes = await waitFor(async () => {
     const {pending} = (await readStoredState(platform)).queue;
     if (pending.length < minCount) {
       throw new Error(
@@ -77,6 +80,10 @@ export const waitForQueuedWrites = (platform: FakePlatform, minCount = 1) =>
     }
     return pending;
   });
+  // Flushes the effects of an editor that closes after its write.
+  await act(async () => {});
+  return writes;
+};
 
 /** Waits for the button, because a sheet runs its action only after it has closed. */
 export const pressButton = async (name: string | RegExp): Promise<void> =>

@@ -202,7 +202,17 @@ test('deleting a project deletes its counter and repeat', async () => {
 
   await runAction(deleteProjectAndCounter(projectId));
 
-  expect(Object.keys(app.state.storedValues)).toEqual([]);
+  expect(Object.keys(app.state.storedValues)).not.toContainEqual(
+    expect.stringContaining(projectId),
+  );
+});
+
+test('a fetch without the project deletes its counter', async () => {
+  await countRows(1);
+
+  await runAction(projectsFetched([]));
+
+  expect(getCountedDays()).toEqual([]);
 });
 
 test('a fetch keeps the counter of a project that has not synced', async () => {

@@ -14,7 +14,7 @@ import {
 import {useColumnWidth} from '../../../lib/hooks/useColumnWidth';
 import {useFormatters} from '../../../lib/hooks/useFormatters';
 import {createThemedStyles} from '../../../styles/theme';
-import {radii, sizes} from '../../../styles/tokens';
+import {radii, sizes, spacing} from '../../../styles/tokens';
 
 interface DayCellProps {
   date: CalendarDate;
@@ -71,14 +71,14 @@ export const DayCell = ({
             style={StyleSheet.absoluteFill}
           />
         )}
-        <View style={featured && styles.numberScrim}>
-          <AppText
-            variant="control"
-            color={featured ? 'onScrim' : 'text'}
-            maxFontSizeMultiplier={1.3}>
-            {parseISO(date).getDate()}
-          </AppText>
-        </View>
+        {featured && <View style={styles.scrim} />}
+        <AppText
+          variant="control"
+          color={featured ? 'onScrim' : 'text'}
+          maxFontSizeMultiplier={1.3}
+          style={featured && styles.numberOnPhoto}>
+          {parseISO(date).getDate()}
+        </AppText>
       </View>
     </AppPressable>
   );
@@ -100,12 +100,16 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.field,
   },
   todayTile: {backgroundColor: colors.primaryContainer},
-  numberScrim: {
-    minWidth: 24,
-    minHeight: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    opacity: 0.45,
     backgroundColor: colors.scrim,
+  },
+  // The padding keeps the shadow from being clipped at the text's bounds.
+  numberOnPhoto: {
+    paddingHorizontal: spacing.tiny,
+    textShadowColor: colors.viewerBackground,
+    textShadowOffset: {width: 0, height: 0},
+    textShadowRadius: 4,
   },
 }));

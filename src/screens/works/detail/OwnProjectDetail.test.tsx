@@ -95,14 +95,14 @@ test('retrying a failed pattern photo queues its upload, then a project edit', a
 });
 
 describe('photo viewer', () => {
-  const steps = [{photoIds: ['crown', 'cables', 'brim']}];
+  const steps = [{date: '2024-01-04', photoIds: ['crown', 'cables', 'brim']}];
 
   test('opens on the pressed photo', async () => {
     await renderDiary('ProjectDetail', {steps});
 
     await pressButton('Open photo 2');
 
-    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+    expect(screen.getByText('4 Jan 2024 · 2 of 3')).toBeOnTheScreen();
   });
 
   test('makes the visible photo the cover', async () => {

@@ -3,6 +3,7 @@ import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppRefreshControl} from '../../../components/AppRefreshControl';
 import {AppText} from '../../../components/AppText';
@@ -28,6 +29,7 @@ interface OwnProjectDetailProps {
 export const OwnProjectDetail = ({entry}: OwnProjectDetailProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const refresh = useDiaryRefresh();
   const projectMenu = useSheet();
   const stepMenu = useSheet<Step>();
@@ -72,7 +74,9 @@ export const OwnProjectDetail = ({entry}: OwnProjectDetailProps) => {
           <OwnTimelineStep {...stepProps} onMenuPress={stepMenu.open} />
         )}
         ListEmptyComponent={emptyTimeline}
-        refreshControl={<AppRefreshControl {...refresh} />}>
+        refreshControl={
+          <AppRefreshControl {...refresh} progressViewOffset={insets.top} />
+        }>
         <OwnProjectOverview entry={entry} />
       </ProjectTimeline>
       <SyncBanners />

@@ -1,3 +1,4 @@
+import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import {faEarthAmericas} from '@fortawesome/free-solid-svg-icons/faEarthAmericas';
 import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
@@ -31,7 +32,6 @@ import {FinishedSummary} from './FinishedSummary';
 import {FinishEstimate} from './FinishEstimate';
 import {FinishOffer} from './FinishOffer';
 import {MaterialsCard} from './MaterialsCard';
-import {WaitingMark} from './WaitingMark';
 
 interface OwnProjectOverviewProps {
   entry: DiaryEntry;
@@ -48,6 +48,10 @@ const ShareRow = ({project}: ShareRowProps) => {
     selectIsVisibilityPending(state, project.id),
   );
   const isPublic = project.visibility === 'public';
+  const likeText =
+    project.likeCount > 0
+      ? t('knitting.likeCount', {count: project.likeCount})
+      : undefined;
 
   const handleChange = (isOn: boolean) =>
     saveWrite(
@@ -58,14 +62,12 @@ const ShareRow = ({project}: ShareRowProps) => {
     <ListRow
       leading={<IconTile icon={isPublic ? faEarthAmericas : faLock} />}
       title={t('works.share')}
-      subtitle={
-        project.likeCount > 0
-          ? t('knitting.likeCount', {count: project.likeCount})
-          : undefined
-      }
+      subtitle={isPending ? t('works.waiting') : likeText}
       trailing={
         <>
-          {isPending && <WaitingMark />}
+          {isPending && (
+            <Icon icon={faCloudArrowUp} size={14} color="textMuted" />
+          )}
           <Toggle
             label={t('works.share')}
             isOn={isPublic}

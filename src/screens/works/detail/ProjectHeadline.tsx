@@ -6,6 +6,7 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {StatusChip} from '../../../components/StatusChip';
 import {countCalendarDays, getToday} from '../../../lib/domain/dates';
 import type {Project} from '../../../lib/domain/diary';
+import {getTrackedRowsTotal} from '../../../lib/domain/progress';
 import {useFormatters} from '../../../lib/hooks/useFormatters';
 import {joinDetails} from '../../../lib/i18n/formatters';
 import {spacing} from '../../../styles/tokens';
@@ -40,10 +41,12 @@ const useDateSummary = ({status, startDate, endDate}: Project): string => {
 
 const ProjectProgress = ({project}: ProjectHeadlineProps) => {
   const {t} = useTranslation();
-  const {progressMode, progressPercent, rowsDone, rowsTotal} = project;
+  const {status, progressPercent, rowsDone} = project;
+  const rowsTotal = getTrackedRowsTotal(project);
 
   const getRowsText = () => {
-    if (progressMode === 'rows' && rowsTotal) {
+    // A finished project shows 100 %, which "50 of 200 rows" would contradict.
+    if (rowsTotal !== null && status !== 'finished') {
       return t('works.detail.rowsOfTotal', {rowsDone, count: rowsTotal});
     }
     return rowsDone > 0

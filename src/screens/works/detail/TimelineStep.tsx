@@ -28,6 +28,8 @@ export interface TimelineStepProps extends Omit<
 const DOT_SIZE = 14;
 const DOT_OFFSET = (sizes.touchTarget - DOT_SIZE) / 2;
 const THREAD_GAP = 18;
+// The Svg clips the line. On Android, a length of "100%" keeps its old value in a recycled row.
+const MAX_THREAD_LENGTH = 4000;
 
 export const TimelineStep = memo(
   ({
@@ -58,7 +60,7 @@ export const TimelineStep = memo(
                 x1="50%"
                 y1={5}
                 x2="50%"
-                y2="100%"
+                y2={MAX_THREAD_LENGTH}
                 stroke={colors.border}
                 strokeWidth={2}
                 strokeDasharray="5 6"

@@ -45,26 +45,24 @@ export const PatternSection = ({
         />
         <FormTextField
           control={control}
-          name="patternSource"
-          label={t('works.editor.source')}
-          placeholder={t('works.editor.sourcePlaceholder')}
-          autoCorrect={false}
-        />
-      </FieldRow>
-      <FieldRow>
-        <FormTextField
-          control={control}
           name="garmentSize"
           label={t('works.editor.size')}
         />
-        <FormTextField
-          control={control}
-          name="gauge"
-          label={t('works.editor.gauge')}
-          placeholder={t('works.editor.gaugePlaceholder')}
-          autoCapitalize="none"
-        />
       </FieldRow>
+      <FormTextField
+        control={control}
+        name="patternSource"
+        label={t('works.editor.source')}
+        placeholder={t('works.editor.sourcePlaceholder')}
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="gauge"
+        label={t('works.editor.gauge')}
+        placeholder={t('works.editor.gaugePlaceholder')}
+        autoCapitalize="none"
+      />
       <Card>
         <ListRow
           leading={

@@ -15,9 +15,8 @@ export const ProjectEditorScreen = ({
   route,
 }: RootScreenProps<'ProjectEditor'>) => {
   const {t} = useTranslation();
-  const {form, picker, isNewProject, saveProject} = useProjectEditor(
-    route.params,
-  );
+  const {form, picker, scrollViewRef, isNewProject, saveProject} =
+    useProjectEditor(route.params);
 
   return (
     <EditorScreen
@@ -25,7 +24,7 @@ export const ProjectEditorScreen = ({
       hasChanges={form.formState.isDirty}
       isSaveDisabled={picker.importCount > 0}
       onSave={saveProject}>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         <BasicsSection form={form} isNewProject={isNewProject} />
         <PatternSection form={form} picker={picker} />
         <YarnSection form={form} />

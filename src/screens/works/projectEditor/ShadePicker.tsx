@@ -3,27 +3,38 @@ import {ScrollView, View} from 'react-native';
 
 import {AppPressable} from '../../../components/AppPressable';
 import {AppText} from '../../../components/AppText';
+import type {ColorFamily} from '../../../lib/api/generated';
 import {YARN_SHADES, type YarnShade} from '../../../lib/domain/yarnShades';
 import {createThemedStyles} from '../../../styles/theme';
 import {radii, sizes, spacing} from '../../../styles/tokens';
 
 interface ShadePickerProps {
+  family: ColorFamily | null;
   selectedHex: string | null;
   onSelect: (shade: YarnShade) => void;
 }
 
-export const ShadePicker = ({selectedHex, onSelect}: ShadePickerProps) => {
+/** The preset shades of `family`, or all of them if it has none. */
+export const ShadePicker = ({
+  family,
+  selectedHex,
+  onSelect,
+}: ShadePickerProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const familyShades = YARN_SHADES.filter(shade => shade.family === family);
+  const shades = familyShades.length > 0 ? familyShades : YARN_SHADES;
 
   return (
     <ScrollView
+      // Each family starts at scroll offset 0.
+      key={family}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.content}>
-      {YARN_SHADES.map(shade => {
+      {shades.map(shade => {
         const isSelected = shade.hex === selectedHex;
         return (
           <AppPressable
@@ -49,9 +60,10 @@ export const ShadePicker = ({selectedHex, onSelect}: ShadePickerProps) => {
 
 const useStyles = createThemedStyles(colors => ({
   scroller: {marginHorizontal: -sizes.screenMargin},
-  content: {gap: 6, paddingHorizontal: sizes.screenMargin},
+  content: {flexGrow: 1, gap: 6, paddingHorizontal: sizes.screenMargin},
   shade: {
-    minWidth: 60,
+    flexGrow: 1,
+    minWidth: 52,
     overflow: 'hidden',
     borderRadius: radii.field,
     borderWidth: 1,

@@ -14,7 +14,7 @@ import {joinDetails} from '../../../lib/i18n/formatters';
 import {ShadePicker} from './ShadePicker';
 import type {YarnFieldsProps} from './yarnForm';
 
-/** The color name, the hex with its presets, and the family, which follows the hex until it is overridden. */
+/** The color name, hex, family and preset shades. The family follows the hex until it is overridden. */
 export const YarnColorFields = ({form}: YarnFieldsProps) => {
   const {t} = useTranslation();
   const {control} = form;
@@ -68,9 +68,6 @@ export const YarnColorFields = ({form}: YarnFieldsProps) => {
           onChangeText={handleHexChange}
         />
       </FieldRow>
-      <Field label={t('works.yarn.shades')}>
-        <ShadePicker selectedHex={colorHex} onSelect={handleShadeSelect} />
-      </Field>
       <Field
         label={joinDetails([
           t('works.yarn.family'),
@@ -78,6 +75,13 @@ export const YarnColorFields = ({form}: YarnFieldsProps) => {
         ])}
         error={familyState.error?.message}>
         <ColorFamilyPicker value={family} onChange={familyField.onChange} />
+      </Field>
+      <Field label={t('works.yarn.shades')}>
+        <ShadePicker
+          family={family}
+          selectedHex={colorHex}
+          onSelect={handleShadeSelect}
+        />
       </Field>
     </>
   );

@@ -1,7 +1,9 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
+import {Button} from '../../../components/Button';
 import {ListCard} from '../../../components/Card';
 import {TILE_STYLE} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
@@ -51,11 +53,12 @@ export const YarnSection = ({form: {control}}: ProjectSectionProps) => {
           />
         ))}
         {yarns.length < PROJECT_LIMITS.yarns.maxItems ? (
-          <ListRow
+          <Button
+            label={t('works.yarn.add')}
             icon={faPlus}
-            title={t('works.yarn.add')}
-            trailing={null}
+            variant="text"
             onPress={() => sheet.open(yarns.length)}
+            style={styles.addButton}
           />
         ) : (
           <ListRow title={t('works.yarn.limit', PROJECT_LIMITS.yarns)} />
@@ -72,3 +75,7 @@ export const YarnSection = ({form: {control}}: ProjectSectionProps) => {
     </FormSection>
   );
 };
+
+const styles = StyleSheet.create({
+  addButton: {justifyContent: 'flex-start', paddingHorizontal: 14},
+});

@@ -68,6 +68,15 @@ test('a preset shade sets its hex and its own family', async () => {
   });
 });
 
+test('a color family narrows the preset shades', async () => {
+  const {user} = await renderYarnSheet();
+
+  await user.press(screen.getByRole('radio', {name: 'Green'}));
+
+  expect(screen.getByText('Moss')).toBeOnTheScreen();
+  expect(screen.queryByText('Cherry')).not.toBeOnTheScreen();
+});
+
 test('an earlier yarn fills the sheet, except for its dye lot', async () => {
   await renderYarnSheet({
     yarns: [buildYarn({brand: 'Malabrigo', line: 'Rios', dyeLot: '0412'})],

@@ -1,8 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {StackActions} from '@react-navigation/native';
-import {useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useRef, useState} from 'react';
+import {type FieldErrors, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {useStore} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 
@@ -64,6 +65,7 @@ export const useProjectEditor = (
   const saveWrite = useDiaryWrite();
   const showToast = useToast();
   const closeEditor = useCloseEditor();
+  const scrollViewRef = useRef<ScrollView>(null);
   // Changes are relative to the project as it was opened, so a sync meanwhile is not overwritten.
   const [initialState] = useState(() =>
     readInitialState(store.getState(), params),
@@ -110,9 +112,16 @@ export const useProjectEditor = (
     return project ? storeChanges(project, fields) : storeNewProject(fields);
   };
 
-  const saveProject = form.handleSubmit(submitProject, () =>
-    showToast(t('common.validation.summary')),
-  );
+  // The title and dates are at the top of the form, where the toast would cover them.
+  const revealErrors = (errors: FieldErrors) => {
+    if (errors.title || errors.endDate) {
+      scrollViewRef.current?.scrollTo({y: 0});
+    } else {
+      showToast(t('common.validation.summary'));
+    }
+  };
 
-  return {form, picker, isNewProject: !project, saveProject};
+  const saveProject = form.handleSubmit(submitProject, revealErrors);
+
+  return {form, picker, scrollViewRef, isNewProject: !project, saveProject};
 };

@@ -11,6 +11,7 @@ import {
   renderDiary,
   waitForQueuedWrites,
 } from '../../../../dev/testing/renderDiary';
+import {getCounterName} from '../../../lib/store/rowCounterSelectors';
 
 const REJECTED_STEP = {
   id: 'write-1',
@@ -84,7 +85,7 @@ test('saving a rejected step leaves the row counter unchanged', async () => {
 
   await waitForQueuedWrites(platform);
   const {storedValues} = await readStoredState(platform);
-  expect(Object.values(storedValues)).toMatchObject([{days}]);
+  expect(storedValues[getCounterName(PROJECT_ID)]).toMatchObject({days});
 });
 
 test('a step of a deleted project can be added to another project', async () => {

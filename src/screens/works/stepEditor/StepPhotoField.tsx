@@ -101,7 +101,11 @@ export const StepPhotoField = ({
               key={source}
               disabled={picker.importCount > 0}
               onPress={() => picker.pickFrom(source)}
-              style={[styles.emptyTile, tileSize]}>
+              style={[
+                styles.emptyTile,
+                styles.sourceButton,
+                {flexBasis: tileWidth},
+              ]}>
               <Icon icon={icon} size={20} color="primary" />
               <AppText
                 variant="label"
@@ -142,4 +146,6 @@ const useStyles = createThemedStyles(colors => ({
     borderStyle: 'dashed',
     borderColor: colors.controlTrack,
   },
+  // Fills the rest of its row, so the grid has no gap.
+  sourceButton: {flexGrow: 1, minHeight: 84},
 }));

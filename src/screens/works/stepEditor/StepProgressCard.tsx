@@ -48,9 +48,13 @@ const RowsAddedRow = ({form: {control}, countedRows}: RowsAddedRowProps) => {
       control={control}
       name="rowsAdded"
       label={t('works.step.rows')}
-      detail={countedRows > 0 ? counterText : undefined}
-      limits={STEP_LIMITS.rowsAdded}
-    />
+      limits={STEP_LIMITS.rowsAdded}>
+      {countedRows > 0 && (
+        <AppText variant="caption" color="textMuted">
+          {counterText}
+        </AppText>
+      )}
+    </StepperRow>
   );
 };
 
@@ -119,9 +123,12 @@ export const StepProgressCard = ({
   project,
 }: StepProgressCardProps) => {
   const {t} = useTranslation();
-  const {formatDay} = useFormatters();
+  const {formatDay, formatShortDate} = useFormatters();
   const dateField = useController({control: form.control, name: 'date'}).field;
-  const dateText = formatDay(dateField.value);
+  const dateText =
+    dateField.value === getToday()
+      ? t('works.step.today', {date: formatShortDate(dateField.value)})
+      : formatDay(dateField.value);
 
   return (
     <ListCard>

@@ -29,7 +29,7 @@ export const CoverButton = ({projectId, photoId}: CoverButtonProps) => {
     <Chip
       role="checkbox"
       icon={isCover ? faCheck : faImage}
-      label={t('works.cover.use')}
+      label={t(isCover ? 'works.cover.chosen' : 'works.cover.use')}
       isSelected={isCover}
       onPress={() =>
         saveWrite(

@@ -9,11 +9,16 @@ import {Gallery, type GalleryRefType} from 'react-native-zoom-toolkit';
 
 import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/IconButton';
+import {useAppSelector} from '../../../lib/hooks/store';
+import {useFormatters} from '../../../lib/hooks/useFormatters';
+import {joinDetails} from '../../../lib/i18n/formatters';
+import {selectDiaryEntry} from '../../../lib/store/diarySelectors';
 import type {RootScreenProps} from '../../../navigation/types';
 import {createThemedStyles} from '../../../styles/theme';
 import {sizes, spacing} from '../../../styles/tokens';
 import {CoverButton} from './CoverButton';
 import {FullSizePhoto} from './FullSizePhoto';
+import {usePullToClose} from './usePullToClose';
 
 const renderPhoto = (photoId: string) => <FullSizePhoto photoId={photoId} />;
 
@@ -23,12 +28,26 @@ export const PhotoViewerScreen = ({
 }: RootScreenProps<'PhotoViewer'>) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {formatDay} = useFormatters();
   const insets = useSafeAreaInsets();
+  const handleVerticalPull = usePullToClose();
   const {photoIds, initialIndex = 0, coverProjectId} = route.params;
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const photoId = photoIds[index];
   const hasSeveralPhotos = photoIds.length > 1;
+
+  const ownSteps = useAppSelector(state =>
+    coverProjectId ? selectDiaryEntry(state, coverProjectId)?.steps : undefined,
+  );
+  const photoStep = ownSteps?.find(step =>
+    step.photoIds.some(id => id === photoId),
+  );
+  const caption = joinDetails([
+    photoStep && formatDay(photoStep.date),
+    hasSeveralPhotos &&
+      t('works.photos.position', {position: index + 1, total: photoIds.length}),
+  ]);
 
   const showPhoto = (newIndex: number) => {
     galleryRef.current?.setIndex(newIndex);
@@ -47,6 +66,7 @@ export const PhotoViewerScreen = ({
         windowSize={3}
         gap={spacing.large}
         onIndexChange={setIndex}
+        onVerticalPull={handleVerticalPull}
       />
       <View style={[styles.bar, {top: insets.top + spacing.small}]}>
         <IconButton
@@ -56,16 +76,9 @@ export const PhotoViewerScreen = ({
           onPress={navigation.goBack}
           style={styles.button}
         />
-        {hasSeveralPhotos && (
-          <Badge
-            label={t('works.photos.position', {
-              position: index + 1,
-              total: photoIds.length,
-            })}
-            color="onScrim"
-            backgroundColor="scrim"
-          />
-        )}
+        {caption ? (
+          <Badge label={caption} color="onScrim" backgroundColor="scrim" />
+        ) : null}
       </View>
       {hasSeveralPhotos && (
         <View style={[styles.bar, {bottom: insets.bottom + spacing.large}]}>
