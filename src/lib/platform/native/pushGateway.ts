@@ -8,6 +8,7 @@ import noop from 'lodash/noop';
 import once from 'lodash/once';
 import BackgroundFetch from 'react-native-background-fetch';
 
+import {lightColors} from '../../../styles/tokens';
 import {BufferedEvent} from '../BufferedEvent';
 import type {PushGateway, PushMessage, PushPayload} from '../pushGateway';
 
@@ -37,12 +38,14 @@ const buildNotification = async (
     channelId: await notifee.createChannel({
       id: CHANNEL_ID,
       name: message.channelName,
+      sound: 'default',
     }),
     smallIcon: 'ic_notification',
+    color: lightColors.primary,
     // Without a pressAction, a tap does not open the app.
     pressAction: {id: 'default'},
   },
-  ios: {threadId: userId},
+  ios: {threadId: userId, sound: 'default'},
 });
 
 const emitOpen = (notification: Notification | undefined): void => {
