@@ -10,18 +10,27 @@ import {PLAIN_FORMAT, type TextFormat} from '../../src/lib/domain/richText';
 
 const PUBLICATION_TIME = '2024-03-02T12:00:00Z';
 
-export const buildSpan = (text: string, format: Partial<TextFormat> = {}): TextSpan => ({
+export const buildSpan = (
+  text: string,
+  format: Partial<TextFormat> = {},
+): TextSpan => ({
   text,
   ...PLAIN_FORMAT,
   ...format,
 });
 
-export const buildParagraph = (text: string, format: Partial<TextFormat> = {}): ParagraphBlock => ({
+export const buildParagraph = (
+  text: string,
+  format: Partial<TextFormat> = {},
+): ParagraphBlock => ({
   type: 'paragraph',
   spans: [buildSpan(text, format)],
 });
 
-export const buildImage = (photoId: string, fields: Partial<ImageBlock> = {}): ImageBlock => ({
+export const buildImage = (
+  photoId: string,
+  fields: Partial<ImageBlock> = {},
+): ImageBlock => ({
   type: 'image',
   photoId,
   caption: '',
@@ -29,7 +38,9 @@ export const buildImage = (photoId: string, fields: Partial<ImageBlock> = {}): I
   ...fields,
 });
 
-export const buildArticle = (fields: Partial<ArticleResponse> = {}): ArticleResponse => ({
+export const buildArticle = (
+  fields: Partial<ArticleResponse> = {},
+): ArticleResponse => ({
   id: createUuid(),
   author: null,
   title: 'A winter of mittens',

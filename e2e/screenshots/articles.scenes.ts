@@ -35,7 +35,9 @@ scene('Articles', async ({phone, server, t, captureScreen}) => {
 scene('Interview', async ({phone, server, t, page, captureScreen}) => {
   await openArticlesTab({phone, server, t});
   await phone.pressButton(/Tideline/);
-  await getArticleBody(page).getByText(/Every design/).waitFor();
+  await getArticleBody(page)
+    .getByText(/Every design/)
+    .waitFor();
   await captureScreen('articles-interview');
 
   await scrollBy(page, 800);
@@ -69,7 +71,9 @@ scene('Articles states', async ({phone, server, t, page, captureScreen}) => {
   await phone.getByText(t('common.loadError.title')).waitFor();
   await captureScreen('articles-error');
 
-  await page.route(LIST_URL, route => route.fulfill({json: {items: [], nextCursor: null}}));
+  await page.route(LIST_URL, route =>
+    route.fulfill({json: {items: [], nextCursor: null}}),
+  );
   await phone.pressButton(t('common.retry'));
   await phone.getByText(t('articles.empty.title')).waitFor();
   await captureScreen('articles-empty');
@@ -105,24 +109,38 @@ scene('Offline articles', async ({phone, server, t, page, captureScreen}) => {
   await captureScreen('articles-detail-offline');
 });
 
-scene('Long article texts', async ({phone, server, t, page, language, captureScreen}) => {
-  const title = buildLongText(language, 120);
-  await page.route(LIST_URL, async route => {
-    const {items} = await (await route.fetch()).json();
-    await route.fulfill({json: {items: items.map(item => ({...item, title})), nextCursor: null}});
-  });
-  await page.route(ARTICLE_URL, async route => {
-    const article = await (await route.fetch()).json();
-    await route.fulfill({json: {...article, title, author: null, relatedPattern: buildLongText(language, 100)}});
-  });
-  await openArticlesTab({phone, server, t});
-  await phone.getByText(title).first().waitFor();
-  await captureScreen('articles-long');
+scene(
+  'Long article texts',
+  async ({phone, server, t, page, language, captureScreen}) => {
+    const title = buildLongText(language, 120);
+    await page.route(LIST_URL, async route => {
+      const {items} = await (await route.fetch()).json();
+      await route.fulfill({
+        json: {items: items.map(item => ({...item, title})), nextCursor: null},
+      });
+    });
+    await page.route(ARTICLE_URL, async route => {
+      const article = await (await route.fetch()).json();
+      await route.fulfill({
+        json: {
+          ...article,
+          title,
+          author: null,
+          relatedPattern: buildLongText(language, 100),
+        },
+      });
+    });
+    await openArticlesTab({phone, server, t});
+    await phone.getByText(title).first().waitFor();
+    await captureScreen('articles-long');
 
-  await phone.getByText(title).first().click();
-  await getArticleBody(page).getByText(/Every design/).waitFor();
-  await captureScreen('articles-detail-long');
+    await phone.getByText(title).first().click();
+    await getArticleBody(page)
+      .getByText(/Every design/)
+      .waitFor();
+    await captureScreen('articles-detail-long');
 
-  await scrollBy(page, 10_000);
-  await captureScreen('articles-detail-long-end');
-});
+    await scrollBy(page, 10_000);
+    await captureScreen('articles-detail-long-end');
+  },
+);

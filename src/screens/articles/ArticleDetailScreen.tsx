@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import ArticlesIllustration from '../../../assets/illustrations/empty_articles.svg';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {HeroHeader} from '../../components/HeroHeader';
 import {LoadError} from '../../components/LoadError';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {OfflineCopyBanner} from '../../components/OfflineCopyBanner';
@@ -82,16 +83,19 @@ export const ArticleDetailScreen = ({
     );
   }
 
-  const failure = isUnavailable ? (
-    <UnavailableArticle />
-  ) : (
-    <LoadError onRetry={refetch} />
-  );
+  if (isLoading) {
+    return (
+      <Screen isFullBleed>
+        <HeroHeader title="" isCollapsed={false} />
+        <ArticleDetailSkeleton />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>
       <NavigationHeader />
-      {isLoading ? <ArticleDetailSkeleton /> : failure}
+      {isUnavailable ? <UnavailableArticle /> : <LoadError onRetry={refetch} />}
     </Screen>
   );
 };

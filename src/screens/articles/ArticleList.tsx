@@ -71,11 +71,12 @@ export const ArticleList = ({filters, onClearFilters}: ArticleListProps) => {
   useScrollToTop(listRef);
 
   // Search results are all rows, so that several fit above the keyboard.
-  const isLeadStory = (index: number) => index === 0 && filters.q === '';
+  const hasLeadStory = filters.q === '';
+  const isLeadStory = (index: number) => hasLeadStory && index === 0;
 
   if (!articles) {
     return isLoading ? (
-      <ArticleListSkeleton />
+      <ArticleListSkeleton hasLeadStory={hasLeadStory} />
     ) : (
       <LoadError onRetry={query.refetch} />
     );

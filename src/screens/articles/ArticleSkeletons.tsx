@@ -1,10 +1,18 @@
 import range from 'lodash/range';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {useColumnWidth} from '../../lib/hooks/useColumnWidth';
 import {radii, sizes, spacing} from '../../styles/tokens';
-import {LEAD_COVER_ASPECT_RATIO, THUMBNAIL_SIZE} from './ArticleTeasers';
+import {
+  HERO_COVER_ASPECT_RATIO,
+  LEAD_COVER_ASPECT_RATIO,
+  THUMBNAIL_SIZE,
+} from './ArticleCover';
+
+interface ArticleListSkeletonProps {
+  hasLeadStory: boolean;
+}
 
 const LINE_WIDTHS = ['100%', '94%', '98%', '90%', '96%', '58%'] as const;
 
@@ -24,42 +32,50 @@ export const ParagraphPlaceholder = () => (
   </View>
 );
 
-const LeadPlaceholder = () => (
-  <View style={styles.lead}>
-    <SkeletonBlock
-      height={useColumnWidth() / LEAD_COVER_ASPECT_RATIO}
-      radius={radii.photo}
-    />
-    <HeadlinePlaceholder />
-  </View>
-);
+export const ArticleListSkeleton = ({
+  hasLeadStory,
+}: ArticleListSkeletonProps) => {
+  const coverHeight = useColumnWidth() / LEAD_COVER_ASPECT_RATIO;
 
-export const ArticleListSkeleton = () => (
-  <Skeleton style={styles.screen}>
-    <LeadPlaceholder />
-    {range(3).map(index => (
-      <View key={index} style={styles.row}>
+  return (
+    <Skeleton style={styles.list}>
+      {hasLeadStory && (
+        <View style={styles.lead}>
+          <SkeletonBlock height={coverHeight} radius={radii.photo} />
+          <HeadlinePlaceholder />
+        </View>
+      )}
+      {range(4).map(index => (
+        <View key={index} style={styles.row}>
+          <HeadlinePlaceholder />
+          <SkeletonBlock
+            width={THUMBNAIL_SIZE}
+            height={THUMBNAIL_SIZE}
+            radius={radii.card}
+          />
+        </View>
+      ))}
+    </Skeleton>
+  );
+};
+
+export const ArticleDetailSkeleton = () => {
+  const coverHeight = useWindowDimensions().width / HERO_COVER_ASPECT_RATIO;
+
+  return (
+    <Skeleton style={styles.detail}>
+      <SkeletonBlock height={coverHeight} radius={0} />
+      <View style={styles.detailTexts}>
         <HeadlinePlaceholder />
-        <SkeletonBlock
-          width={THUMBNAIL_SIZE}
-          height={THUMBNAIL_SIZE}
-          radius={radii.card}
-        />
+        <ParagraphPlaceholder />
+        <ParagraphPlaceholder />
       </View>
-    ))}
-  </Skeleton>
-);
-
-export const ArticleDetailSkeleton = () => (
-  <Skeleton style={styles.screen}>
-    <LeadPlaceholder />
-    <ParagraphPlaceholder />
-    <ParagraphPlaceholder />
-  </Skeleton>
-);
+    </Skeleton>
+  );
+};
 
 const styles = StyleSheet.create({
-  screen: {
+  list: {
     flex: 1,
     gap: spacing.xxlarge,
     overflow: 'hidden',
@@ -67,7 +83,13 @@ const styles = StyleSheet.create({
     paddingTop: spacing.tiny,
   },
   lead: {gap: spacing.large},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.large},
+  detail: {flex: 1, overflow: 'hidden'},
+  detailTexts: {
+    gap: spacing.xlarge,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.xlarge,
+  },
   headline: {flexGrow: 1, gap: spacing.medium},
   paragraph: {gap: spacing.large, paddingTop: spacing.small},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.large},
 });

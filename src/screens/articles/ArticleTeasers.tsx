@@ -5,16 +5,17 @@ import {AppPressable} from '../../components/AppPressable';
 import type {ArticleSummary} from '../../lib/api/generated';
 import {useColumnWidth} from '../../lib/hooks/useColumnWidth';
 import {radii, spacing} from '../../styles/tokens';
-import {ArticleCover} from './ArticleCover';
+import {
+  ArticleCover,
+  LEAD_COVER_ASPECT_RATIO,
+  THUMBNAIL_SIZE,
+} from './ArticleCover';
 import {ArticleHeadline} from './ArticleHeadline';
 import {useArticleDetails} from './useArticleDetails';
 
 interface ArticleTeaserProps {
   article: ArticleSummary;
 }
-
-export const LEAD_COVER_ASPECT_RATIO = 1.6;
-export const THUMBNAIL_SIZE = 92;
 
 const useOpenArticle = (articleId: string): (() => void) => {
   const navigation = useNavigation();

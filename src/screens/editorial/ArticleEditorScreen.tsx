@@ -12,9 +12,9 @@ import {useGetLatestArticleQuery} from '../../lib/api/articlesApi';
 import {isNotFoundError} from '../../lib/api/errors';
 import type {RootState} from '../../lib/store/rootReducer';
 import type {RootScreenProps} from '../../navigation/types';
-import {ArticleDetailSkeleton} from '../articles/ArticleSkeletons';
 import {ArticleEditor} from './articleEditor/ArticleEditor';
 import {selectStoredEdits} from './articleEdits';
+import {CardListSkeleton} from './CardListSkeleton';
 
 /** Continues the stored edit of an article if there is one, and otherwise fetches the article. */
 export const ArticleEditorScreen = ({
@@ -53,7 +53,7 @@ export const ArticleEditorScreen = ({
   return (
     <Screen>
       <NavigationHeader title={t('editorial.editArticle')} />
-      {isFetching ? <ArticleDetailSkeleton /> : failure}
+      {isFetching ? <CardListSkeleton cardHeight={148} /> : failure}
     </Screen>
   );
 };

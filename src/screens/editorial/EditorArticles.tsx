@@ -1,7 +1,6 @@
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import range from 'lodash/range';
 import uniqBy from 'lodash/uniqBy';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,12 +12,12 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {LoadError} from '../../components/LoadError';
 import {PagedList} from '../../components/PagedList';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {useListEditorArticlePagesInfiniteQuery} from '../../lib/api/articlesApi';
 import type {ArticleSummary} from '../../lib/api/generated';
 import {useAppSelector} from '../../lib/hooks/store';
-import {radii, sizes, spacing} from '../../styles/tokens';
+import {spacing} from '../../styles/tokens';
 import {type ArticleEdit, selectStoredEdits} from './articleEdits';
+import {CardListSkeleton} from './CardListSkeleton';
 import {type EditorArticle, EditorArticleRow} from './EditorArticleRow';
 
 /** Lists each article once: as unsaved if it has a stored edit, else as the server has it. */
@@ -87,14 +86,7 @@ const EditorArticleList = () => {
   }
 
   if (query.isFetching) {
-    return (
-      <Skeleton style={styles.skeleton}>
-        <SkeletonBlock width={72} height={14} />
-        {range(5).map(index => (
-          <SkeletonBlock key={index} height={90} radius={radii.card} />
-        ))}
-      </Skeleton>
-    );
+    return <CardListSkeleton cardHeight={90} />;
   }
 
   return pages ? (
@@ -129,11 +121,5 @@ export const EditorArticles = () => {
 
 const styles = StyleSheet.create({
   banner: {paddingBottom: spacing.small},
-  skeleton: {
-    flex: 1,
-    gap: spacing.medium,
-    overflow: 'hidden',
-    padding: sizes.screenMargin,
-  },
   newButton: {flex: 1},
 });

@@ -21,7 +21,7 @@ import {
 import {useHeroScroll} from '../../../lib/hooks/useHeroScroll';
 import {useSheet} from '../../../lib/hooks/useSheet';
 import {sizes, spacing} from '../../../styles/tokens';
-import {ArticleCover} from '../ArticleCover';
+import {ArticleCover, HERO_COVER_ASPECT_RATIO} from '../ArticleCover';
 import {ArticleHeadline} from '../ArticleHeadline';
 import {ArticleBody} from '../body/ArticleBody';
 import {RelatedPatternCard} from './RelatedPatternCard';
@@ -38,8 +38,6 @@ interface ArticleReaderProps {
   children?: ReactNode;
 }
 
-const COVER_ASPECT_RATIO = 1.35;
-
 /** A whole article as one scrolling page, for Article detail and the editor's preview. */
 export const ArticleReader = ({
   article,
@@ -53,7 +51,9 @@ export const ArticleReader = ({
   const navigation = useNavigation();
   const textSizeSheet = useSheet();
   const {width} = useWindowDimensions();
-  const {isCollapsed, handleScroll} = useHeroScroll(width / COVER_ASPECT_RATIO);
+  const {isCollapsed, handleScroll} = useHeroScroll(
+    width / HERO_COVER_ASPECT_RATIO,
+  );
   const {coverPhotoId, relatedPattern} = article;
 
   const openPhoto = (photoId: string) => {
@@ -148,7 +148,7 @@ export const ArticleReader = ({
 const styles = StyleSheet.create({
   content: {paddingTop: 0},
   fullBleed: {marginHorizontal: -sizes.screenMargin},
-  cover: {aspectRatio: COVER_ASPECT_RATIO, marginBottom: spacing.tiny},
+  cover: {aspectRatio: HERO_COVER_ASPECT_RATIO, marginBottom: spacing.tiny},
   title: {marginVertical: spacing.tiny, fontSize: 28, lineHeight: 34},
   footer: {gap: spacing.xxlarge, marginTop: spacing.medium},
 });
