@@ -69,6 +69,27 @@ test('the preview shows a selected word in bold', async ({
   await expect(getArticleBody(page).locator('strong')).toHaveText('Always');
 });
 
+test('a moved block stays at its position on the screen', async ({
+  phone,
+  editor,
+}) => {
+  const bodyJson = [20, 20, 10, 1, 20, 20].map(count =>
+    buildParagraph('Knit one, purl one. '.repeat(count)),
+  );
+  await createArticle(editor, {bodyJson});
+  await openEditorArea(phone, editor);
+  await phone.pressButton(/A winter of mittens/);
+  const button = phone.getByRole('button', 'Move block 4 up');
+  await button.click({trial: true});
+  const expectedBox = await button.boundingBox();
+
+  await button.click();
+
+  await expect
+    .poll(() => phone.getByRole('button', 'Move block 3 up').boundingBox())
+    .toEqual(expectedBox);
+});
+
 test('replacing the newer version of another editor saves over it', async ({
   phone,
   editor,

@@ -3,7 +3,6 @@ import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useNavigation} from '@react-navigation/native';
 import cloneDeep from 'lodash/cloneDeep';
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -11,69 +10,24 @@ import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {EditorScreen} from '../../../components/EditorScreen';
-import {FormTextField} from '../../../components/FormTextField';
 import {ListRow} from '../../../components/ListRow';
+import {PhotoPickerSheets} from '../../../components/PhotoPickerSheets';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import type {ArticleResponse} from '../../../lib/api/generated';
-import {ARTICLE_KINDS} from '../../../lib/domain/articles';
 import {useSheet} from '../../../lib/hooks/useSheet';
 import {type ArticleEdit, createEdit} from '../articleEdits';
-import {ARTICLE_LIMITS, type ArticleForm} from './articleForm';
-import {BlockList} from './blocks/BlockList';
+import {ArticleFields} from './ArticleFields';
 import {ConflictSheet} from './ConflictSheet';
-import {PhotoField} from './PhotoField';
 import {PublishBar} from './PublishBar';
 import {useArticleEditor} from './useArticleEditor';
-
-interface ArticleFieldsProps {
-  form: ArticleForm;
-}
+import {useArticlePhotoPicker} from './useArticlePhotoPicker';
+import {useRelativeScroll} from './useRelativeScroll';
 
 /** With neither prop, the editor starts a new article. Later changes of the props are ignored. */
 interface ArticleEditorProps {
   article?: ArticleResponse;
   restoredEdit?: ArticleEdit;
 }
-
-const ArticleFields = ({form}: ArticleFieldsProps) => {
-  const {t} = useTranslation();
-  const {control} = form;
-  const {field: kindField} = useController({control, name: 'kind'});
-
-  return (
-    <>
-      <PhotoField
-        control={control}
-        name="coverPhotoId"
-        changeLabel={t('editorial.photo.changeCover')}
-      />
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('editorial.field.title')}
-        characterLimit={ARTICLE_LIMITS.title.maxLength}
-      />
-      <SegmentedControl
-        label={t('editorial.field.kind')}
-        options={ARTICLE_KINDS.map(value => ({
-          value,
-          label: t(`articles.kind.${value}`),
-        }))}
-        value={kindField.value}
-        onChange={kindField.onChange}
-      />
-      <BlockList form={form} />
-      <FormTextField
-        control={control}
-        name="relatedPattern"
-        label={t('editorial.field.relatedPattern')}
-        hint={t('editorial.field.relatedPatternHint')}
-        autoCapitalize="words"
-      />
-    </>
-  );
-};
 
 export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
   const {t} = useTranslation();
@@ -82,6 +36,9 @@ export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
   const [initialEdit] = useState(() => restoredEdit ?? createEdit(article));
   const editor = useArticleEditor(initialEdit, restoredEdit !== undefined);
   const {form} = editor;
+  const picker = useArticlePhotoPicker();
+  const {scrollBy, scrollViewProps} = useRelativeScroll();
+  const isBusy = editor.isSending || picker.importCount > 0;
   const isNew = initialEdit.baseRevision === null;
 
   const openPreview = () =>
@@ -93,11 +50,11 @@ export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
     <EditorScreen
       title={t(isNew ? 'editorial.newArticle' : 'editorial.editArticle')}
       hasChanges={editor.hasChanges}
-      isSaveDisabled={editor.isBusy}
+      isSaveDisabled={isBusy}
       onSave={() => editor.saveArticle(initialEdit.baseRevision)}
       onDiscard={editor.deleteStoredEdit}>
-      <View style={[styles.form, editor.isBusy && styles.busyForm]}>
-        <ScreenScrollView>
+      <View style={[styles.form, isBusy && styles.busyForm]}>
+        <ScreenScrollView {...scrollViewProps}>
           {restoredEdit && (
             <Banner
               icon={faClockRotateLeft}
@@ -105,7 +62,7 @@ export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
               message={t('editorial.restored')}
             />
           )}
-          <ArticleFields form={form} />
+          <ArticleFields form={form} picker={picker} scrollBy={scrollBy} />
           {!isNew && (
             <Card>
               <ListRow
@@ -120,6 +77,7 @@ export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
         </ScreenScrollView>
         <PublishBar control={form.control} onPreview={openPreview} />
       </View>
+      <PhotoPickerSheets picker={picker} />
       <ConflictSheet
         controller={editor.conflictSheet}
         onSave={editor.saveArticle}

@@ -6,29 +6,33 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FieldError} from '../../../components/Field';
 import {Photo} from '../../../components/Photo';
-import {PhotoPickerSheets} from '../../../components/PhotoPickerSheets';
 import {useColumnWidth} from '../../../lib/hooks/useColumnWidth';
-import {usePhotoPicker} from '../../../lib/hooks/usePhotoPicker';
 import {radii, spacing} from '../../../styles/tokens';
 import type {ArticleFormControl} from './articleForm';
 import {DashedButton} from './DashedButton';
+import type {ArticlePhotoPicker} from './useArticlePhotoPicker';
 
 interface PhotoFieldProps {
   control: ArticleFormControl;
   name: 'coverPhotoId' | `bodyJson.${number}.photoId`;
+  picker: ArticlePhotoPicker;
   changeLabel: string;
 }
 
 /** The cover, which may be absent, or the photo of an image block. */
-export const PhotoField = ({control, name, changeLabel}: PhotoFieldProps) => {
+export const PhotoField = ({
+  control,
+  name,
+  picker,
+  changeLabel,
+}: PhotoFieldProps) => {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name});
-  const picker = usePhotoPicker({onPick: field.onChange});
   const displayWidth = useColumnWidth();
   const buttonProps = {
     icon: faCamera,
     isLoading: picker.importCount > 0,
-    onPress: picker.sourceSheet.open,
+    onPress: () => picker.pickPhoto(field.onChange),
   };
 
   return (
@@ -56,7 +60,6 @@ export const PhotoField = ({control, name, changeLabel}: PhotoFieldProps) => {
         />
       )}
       <FieldError message={fieldState.error?.message} />
-      <PhotoPickerSheets picker={picker} />
     </View>
   );
 };

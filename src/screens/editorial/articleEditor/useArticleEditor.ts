@@ -89,7 +89,7 @@ export const useArticleEditor = (
   return {
     form,
     hasChanges,
-    isBusy: form.formState.isSubmitting || isDeleting,
+    isSending: form.formState.isSubmitting || isDeleting,
     conflictSheet,
     saveArticle,
     deleteArticle,

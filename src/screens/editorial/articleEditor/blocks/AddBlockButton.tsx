@@ -10,16 +10,16 @@ import {faRuler} from '@fortawesome/free-solid-svg-icons/faRuler';
 import {useTranslation} from 'react-i18next';
 
 import {MenuSheet} from '../../../../components/MenuSheet';
-import {PhotoPickerSheets} from '../../../../components/PhotoPickerSheets';
 import type {
   ArticleBlock,
   ArticleBlockType,
 } from '../../../../lib/domain/articles';
-import {usePhotoPicker} from '../../../../lib/hooks/usePhotoPicker';
 import {useSheet} from '../../../../lib/hooks/useSheet';
 import {DashedButton} from '../DashedButton';
+import type {ArticlePhotoPicker} from '../useArticlePhotoPicker';
 
 interface AddBlockButtonProps {
+  picker: ArticlePhotoPicker;
   onAdd: (block: ArticleBlock) => void;
 }
 
@@ -54,20 +54,19 @@ const createEmptyBlock = (
   }
 };
 
-export const AddBlockButton = ({onAdd}: AddBlockButtonProps) => {
+export const AddBlockButton = ({picker, onAdd}: AddBlockButtonProps) => {
   const {t} = useTranslation();
   const menu = useSheet();
-  const picker = usePhotoPicker({
-    onPick: photoId =>
-      onAdd({type: 'image', photoId, caption: '', altText: ''}),
-  });
+
+  const addImage = (photoId: string) =>
+    onAdd({type: 'image', photoId, caption: '', altText: ''});
 
   const items = BLOCK_TYPES.map(type => ({
     title: t(`editorial.blockType.${type}`),
     icon: ICON_BY_BLOCK_TYPE[type],
     onPress: () =>
       type === 'image'
-        ? picker.sourceSheet.open()
+        ? picker.pickPhoto(addImage)
         : onAdd(createEmptyBlock(type)),
   }));
 
@@ -84,7 +83,6 @@ export const AddBlockButton = ({onAdd}: AddBlockButtonProps) => {
         title={t('editorial.block.add')}
         items={items}
       />
-      <PhotoPickerSheets picker={picker} />
     </>
   );
 };

@@ -3,7 +3,7 @@ import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../../components/AppText';
 import {Card} from '../../../../components/Card';
@@ -15,6 +15,7 @@ interface BlockCardProps {
   type: ArticleBlockType;
   index: number;
   isLast: boolean;
+  onLayout: (event: LayoutChangeEvent) => void;
   onMove: (newIndex: number) => void;
   onDelete: () => void;
   children: ReactNode;
@@ -26,6 +27,7 @@ export const BlockCard = ({
   type,
   index,
   isLast,
+  onLayout,
   onMove,
   onDelete,
   children,
@@ -34,34 +36,36 @@ export const BlockCard = ({
   const position = index + 1;
 
   return (
-    <Card>
-      <View style={styles.header}>
-        <AppText variant="label" color="textMuted" style={styles.title}>
-          {t(`editorial.blockType.${type}`)}
-        </AppText>
-        <IconButton
-          {...BUTTON_APPEARANCE}
-          icon={faArrowUp}
-          label={t('editorial.block.moveUp', {position})}
-          isDisabled={index === 0}
-          onPress={() => onMove(index - 1)}
-        />
-        <IconButton
-          {...BUTTON_APPEARANCE}
-          icon={faArrowDown}
-          label={t('editorial.block.moveDown', {position})}
-          isDisabled={isLast}
-          onPress={() => onMove(index + 1)}
-        />
-        <IconButton
-          {...BUTTON_APPEARANCE}
-          icon={faTrash}
-          label={t('editorial.block.delete', {position})}
-          onPress={onDelete}
-        />
-      </View>
-      <View style={styles.fields}>{children}</View>
-    </Card>
+    <View onLayout={onLayout}>
+      <Card>
+        <View style={styles.header}>
+          <AppText variant="label" color="textMuted" style={styles.title}>
+            {t(`editorial.blockType.${type}`)}
+          </AppText>
+          <IconButton
+            {...BUTTON_APPEARANCE}
+            icon={faArrowUp}
+            label={t('editorial.block.moveUp', {position})}
+            isDisabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
+          <IconButton
+            {...BUTTON_APPEARANCE}
+            icon={faArrowDown}
+            label={t('editorial.block.moveDown', {position})}
+            isDisabled={isLast}
+            onPress={() => onMove(index + 1)}
+          />
+          <IconButton
+            {...BUTTON_APPEARANCE}
+            icon={faTrash}
+            label={t('editorial.block.delete', {position})}
+            onPress={onDelete}
+          />
+        </View>
+        <View style={styles.fields}>{children}</View>
+      </Card>
+    </View>
   );
 };
 

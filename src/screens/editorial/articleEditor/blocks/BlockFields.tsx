@@ -7,12 +7,14 @@ import type {ArticleBlockType} from '../../../../lib/domain/articles';
 import {YARN_WEIGHTS} from '../../../../lib/domain/diary';
 import type {BlockFormProps} from '../articleForm';
 import {PhotoField} from '../PhotoField';
+import type {ArticlePhotoPicker} from '../useArticlePhotoPicker';
 import {BlockTextField} from './BlockTextInput';
 import {ListFields} from './ListFields';
 import {RichTextField} from './RichTextField';
 
 interface BlockFieldsProps extends BlockFormProps {
   type: ArticleBlockType;
+  picker: ArticlePhotoPicker;
 }
 
 const ParagraphFields = ({control, path}: BlockFormProps) => {
@@ -43,7 +45,7 @@ const HeadingFields = ({control, path}: BlockFormProps) => {
   );
 };
 
-const ImageFields = ({control, path}: BlockFormProps) => {
+const ImageFields = ({control, path, picker}: BlockFieldsProps) => {
   const {t} = useTranslation();
 
   return (
@@ -51,17 +53,20 @@ const ImageFields = ({control, path}: BlockFormProps) => {
       <PhotoField
         control={control}
         name={`${path}.photoId`}
+        picker={picker}
         changeLabel={t('editorial.photo.change')}
       />
       <FormTextField
         control={control}
         name={`${path}.caption`}
         label={t('editorial.field.caption')}
+        isWrapping
       />
       <FormTextField
         control={control}
         name={`${path}.altText`}
         label={t('editorial.field.altText')}
+        isWrapping
         hint={t('editorial.field.altTextHint')}
       />
     </>
@@ -155,7 +160,7 @@ const FIELDS_BY_BLOCK_TYPE = {
   pattern_facts: PatternFactsFields,
 };
 
-export const BlockFields = ({type, ...formProps}: BlockFieldsProps) => {
-  const Fields = FIELDS_BY_BLOCK_TYPE[type];
-  return <Fields {...formProps} />;
+export const BlockFields = (props: BlockFieldsProps) => {
+  const Fields = FIELDS_BY_BLOCK_TYPE[props.type];
+  return <Fields {...props} />;
 };

@@ -1,5 +1,5 @@
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,12 +9,15 @@ import {Banner} from '../../../../components/Banner';
 import type {ArticleBlock} from '../../../../lib/domain/articles';
 import {spacing} from '../../../../styles/tokens';
 import {ARTICLE_LIMITS, type ArticleForm} from '../articleForm';
+import type {ArticlePhotoPicker} from '../useArticlePhotoPicker';
 import {AddBlockButton} from './AddBlockButton';
 import {BlockCard} from './BlockCard';
 import {BlockFields} from './BlockFields';
 
-interface BlockListProps {
+export interface BlockListProps {
   form: ArticleForm;
+  picker: ArticlePhotoPicker;
+  scrollBy: (distance: number) => void;
 }
 
 interface Deletion {
@@ -22,7 +25,9 @@ interface Deletion {
   block: ArticleBlock;
 }
 
-export const BlockList = ({form}: BlockListProps) => {
+const BLOCK_GAP = spacing.medium;
+
+export const BlockList = ({form, picker, scrollBy}: BlockListProps) => {
   const {t} = useTranslation();
   const {control} = form;
   const {fields, append, insert, move, remove} = useFieldArray({
@@ -32,7 +37,15 @@ export const BlockList = ({form}: BlockListProps) => {
   // Newest first. Undoing one deletion offers the one before it.
   const [deletions, setDeletions] = useState<Deletion[]>([]);
   const [latestDeletion] = deletions;
+  const heightsRef = useRef(new Map<string | undefined, number>());
   const isFull = fields.length >= ARTICLE_LIMITS.bodyJson.maxItems;
+
+  // Scrolling past the neighbor keeps the block under the finger, so that presses can repeat.
+  const moveBlock = (index: number, newIndex: number) => {
+    const neighborHeight = heightsRef.current.get(fields[newIndex]?.id) ?? 0;
+    move(index, newIndex);
+    scrollBy((newIndex - index) * (neighborHeight + BLOCK_GAP));
+  };
 
   const deleteBlock = (index: number) => {
     setDeletions([
@@ -53,9 +66,17 @@ export const BlockList = ({form}: BlockListProps) => {
       type={type}
       index={index}
       isLast={index === fields.length - 1}
-      onMove={newIndex => move(index, newIndex)}
+      onLayout={event =>
+        heightsRef.current.set(id, event.nativeEvent.layout.height)
+      }
+      onMove={newIndex => moveBlock(index, newIndex)}
       onDelete={() => deleteBlock(index)}>
-      <BlockFields control={control} type={type} path={`bodyJson.${index}`} />
+      <BlockFields
+        control={control}
+        picker={picker}
+        type={type}
+        path={`bodyJson.${index}`}
+      />
     </BlockCard>
   ));
   if (latestDeletion && !isFull) {
@@ -82,12 +103,12 @@ export const BlockList = ({form}: BlockListProps) => {
           {t('editorial.block.limit', ARTICLE_LIMITS.bodyJson)}
         </AppText>
       ) : (
-        <AddBlockButton onAdd={append} />
+        <AddBlockButton picker={picker} onAdd={append} />
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  list: {gap: spacing.medium},
+  list: {gap: BLOCK_GAP},
 });

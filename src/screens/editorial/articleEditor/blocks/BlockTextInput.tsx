@@ -72,7 +72,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   body: typography.body,
   heading: typography.sectionTitle,
-  question: {...typography.cardTitle, color: colors.primary},
+  question: {
+    ...typography.cardTitle,
+    marginVertical: -10,
+    paddingTop: 10,
+    paddingBottom: 10,
+    color: colors.primary,
+  },
   quote: {
     ...typography.sectionTitle,
     fontFamily: fonts.serifItalic,
