@@ -26,7 +26,7 @@ export const renderArticleEditor = async (article?: ArticleResponse) => {
     app.user.press(await screen.findByRole('button', {name}));
 
   const waitUntilClosed = async () => {
-    await screen.findAllByRole('tab');
+    await screen.findByRole('heading', {name: /^(Works|Editor area)$/});
     // Runs the effects of the unmounted screen.
     await act(async () => {});
   };

@@ -101,6 +101,8 @@ export const ArticleReader = ({
         renderActions={renderActions}
       />
       <ScreenScrollView
+        // From Android 12, the overscroll stretch crashes a ScrollView that holds a web view.
+        overScrollMode="never"
         onScroll={handleScroll}
         scrollEventThrottle={16}
         contentContainerStyle={styles.content}>

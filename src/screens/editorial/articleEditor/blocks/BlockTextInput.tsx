@@ -4,7 +4,7 @@ import {TextInput, type TextInputProps} from 'react-native';
 
 import {FieldError} from '../../../../components/Field';
 import {createThemedStyles, useColors} from '../../../../styles/theme';
-import {fonts, sizes, typography} from '../../../../styles/tokens';
+import {sizes, typography} from '../../../../styles/tokens';
 import type {ArticleFormControl} from '../articleForm';
 
 interface BlockTextInputProps extends TextInputProps {
@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(colors => ({
   input: {
     minHeight: sizes.touchTarget,
     padding: 0,
+    // On iOS, a multiline input has a top padding that `padding` does not override.
     paddingTop: 0,
     textAlignVertical: 'top',
     color: colors.text,
@@ -79,9 +80,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 10,
     color: colors.primary,
   },
-  quote: {
-    ...typography.sectionTitle,
-    fontFamily: fonts.serifItalic,
-    fontWeight: '400',
-  },
+  quote: {...typography.sectionTitle, textAlign: 'center'},
 }));
