@@ -53,6 +53,15 @@ export const YarnSwatch = memo(
               width={stitchWidth}
               height={patternHeight * scale}>
               <G transform={`scale(${scale})`}>
+                {rowColors.map((color, rowIndex) => (
+                  <Rect
+                    key={rowIndex}
+                    y={rowIndex * CELL_HEIGHT}
+                    width={CELL_WIDTH}
+                    height={CELL_HEIGHT}
+                    fill={color}
+                  />
+                ))}
                 <Rect
                   width={CELL_WIDTH}
                   height={patternHeight}
