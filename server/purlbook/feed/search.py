@@ -62,7 +62,7 @@ def build_index_conditions(words: list[str], status: ProjectStatus | None) -> li
     if ngrams := [ngram for word in words for ngram in extract_ngrams(word)]:
         conditions.append(SEARCH_NGRAMS.contains(ngrams))
     if status:
-        conditions.append(STATUS_ARRAY.contains([status]))
+        conditions.append(STATUS_ARRAY.contains([status.value]))
     return conditions
 
 

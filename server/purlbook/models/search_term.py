@@ -2,7 +2,7 @@
 
 from enum import StrEnum, auto
 
-from sqlalchemy import Grouping, Index, Text, func
+from sqlalchemy import Grouping, Index, String, Text, func, type_coerce
 from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -40,7 +40,7 @@ class SearchTerm(Base):
 # Every substring of 1 to 3 characters of each word. Migration 0002 defines the function.
 SEARCH_NGRAMS = func.extract_ngrams(Project.search_text.collate("C"), type_=ARRAY(Text))
 # GIN has no built-in operator class for a scalar.
-STATUS_ARRAY = array([Project.status])
+STATUS_ARRAY = type_coerce(array([Project.status]), ARRAY(String))
 
 Index(
     "ix_projects_public_search",

@@ -107,11 +107,12 @@ def test_project_is_found_once_shared(owner, owner_client, list_titles):
         ({"status": "finished"}, {"status": "finished"}),
     ],
 )
-def test_filter_keeps_matching_project(owner, list_titles, query, fields):
+@pytest.mark.parametrize("query_text", ["", "s"])
+def test_filter_keeps_matching_project(owner, list_titles, query, fields, query_text):
     create_public_project(owner, title="Shawl", **fields)
     create_public_project(owner, title="Socks", yarns=[build_yarn()])
 
-    assert list_titles(**query) == ["Shawl"]
+    assert list_titles(q=query_text, **query) == ["Shawl"]
 
 
 def test_brand_filter_does_not_match_longer_brand(owner, list_titles):
