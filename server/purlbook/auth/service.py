@@ -4,6 +4,7 @@ import secrets
 from datetime import timedelta
 
 from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 
 from purlbook.auth.schemas import CodeRequest, VerifyRequest
 from purlbook.auth.sign_in_mail import build_sign_in_mail
@@ -22,6 +23,24 @@ EMAIL_LIMIT = RateLimit("codes per email", max_count=5, window=timedelta(minutes
 CLIENT_LIMIT = RateLimit("codes per client address", max_count=25, window=timedelta(minutes=5))
 
 
+def compute_code_hash(email: str, code: str) -> str:
+    return compute_keyed_hash(f"{email}:{code}")
+
+
+def store_code(email: str, code: str) -> None:
+    """Insert or replace in one statement, because a sign-in can delete the previous code."""
+    columns = {
+        "code_hash": compute_code_hash(email, code),
+        "attempt_count": 0,
+        "expires_at": get_utc_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+    }
+    db.session.execute(
+        insert(SignInCode)
+        .values(email_hash=compute_keyed_hash(email), **columns)
+        .on_conflict_do_update(index_elements=[SignInCode.email_hash], set_=columns)
+    )
+
+
 def send_code(body: CodeRequest, client_address: str | None) -> None:
     """Mail a new code to `body.email`, replacing its previous code."""
     consume_rate_limit(CLIENT_LIMIT, client_address)
@@ -29,17 +48,10 @@ def send_code(body: CodeRequest, client_address: str | None) -> None:
 
     consume_rate_limit(EMAIL_LIMIT, body.email)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    db.session.merge(
-        SignInCode(
-            email_hash=compute_keyed_hash(body.email),
-            code_hash=compute_keyed_hash(f"{body.email}:{code}"),
-            attempt_count=0,
-            expires_at=get_utc_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
-        )
-    )
-    # Sending precedes the commit, so an SMTP failure keeps the previous code and the quota.
     mail = build_sign_in_mail(body.email, code, CODE_LIFETIME_MINUTES, body.locale)
+    # Sending precedes the commit, so an SMTP failure keeps the previous code and the quota.
     get_dependencies().mailer.send(mail)
+    store_code(body.email, code)
     db.session.commit()
 
 
@@ -52,7 +64,7 @@ def consume_code(email: str, code: str) -> None:
         message = f"code allows {MAX_ATTEMPT_COUNT} attempts; request a new code"
         raise UnauthorizedError("code_attempts_exceeded", message)
 
-    if not secrets.compare_digest(stored_code.code_hash, compute_keyed_hash(f"{email}:{code}")):
+    if not secrets.compare_digest(stored_code.code_hash, compute_code_hash(email, code)):
         stored_code.attempt_count += 1
         db.session.commit()
         raise UnauthorizedError("code_incorrect", "code is incorrect")

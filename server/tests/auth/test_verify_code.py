@@ -173,3 +173,20 @@ def test_cleanup_deletes_only_expired_codes(request_code, advance_time):
     delete_expired_codes()
 
     assert db.session.scalar(select(func.count(SignInCode.email_hash))) == 1
+
+
+def test_resent_code_works_when_previous_code_is_used_during_delivery(
+    request_code, verify_code, dependencies, monkeypatch
+):
+    previous_code = request_code()
+    send_mail = dependencies.mailer.send
+
+    def sign_in_and_send_mail(mail):
+        verify_code(previous_code)
+        send_mail(mail)
+
+    monkeypatch.setattr(dependencies.mailer, "send", sign_in_and_send_mail)
+
+    resent_code = request_code()
+
+    assert verify_code(resent_code).status_code == 200
