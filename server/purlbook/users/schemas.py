@@ -24,7 +24,8 @@ def validate_time_zone(name: str) -> str:
 
 def validate_nickname(nickname: str) -> str:
     categories = {unicodedata.category(letter) for letter in set(nickname) - {ZERO_WIDTH_JOINER}}
-    if not categories or categories & {"Cc", "Cf"} or BLANK_CHARACTERS & set(nickname):
+    is_only_marks_and_spaces = categories <= {"Mn", "Zs"}
+    if is_only_marks_and_spaces or categories & {"Cc", "Cf"} or BLANK_CHARACTERS & set(nickname):
         raise ValueError("nickname must not contain control or invisible characters")
     return nickname
 

@@ -45,6 +45,7 @@ def test_update_changes_only_given_field(owner_client, field, value):
         ("nickname", "wren\x07"),
         ("nickname", "\u200d\u200d"),
         ("nickname", "\u3164\u3164"),
+        ("nickname", "\ufe0f \ufe0f"),
         ("notifyReports", "yes"),
         ("locale", "fr"),
         ("timeZone", "Mars/Olympus"),
