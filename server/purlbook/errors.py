@@ -67,3 +67,9 @@ class RateLimitError(ApiError):
 
 class ServiceUnavailableError(ApiError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+class PhotoUnreadableError(ServiceUnavailableError):
+    def __init__(self, photo_id: UUID, cause: OSError) -> None:
+        message = f"photo {photo_id} is not readable in MEDIA_DIRECTORY: {cause.strerror}"
+        super().__init__("storage_unavailable", message)

@@ -17,7 +17,7 @@ from purlbook.account.schemas import DiaryDocument
 from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.dependencies import get_dependencies
-from purlbook.errors import ServiceUnavailableError
+from purlbook.errors import PhotoUnreadableError
 from purlbook.models import User
 
 CHUNK_BYTES = 256 * 1024
@@ -48,8 +48,7 @@ def write_photo_manifest(file: IO[str], user: User) -> None:
         try:
             path.open("rb").close()
         except OSError as error:
-            message = f"photo {photo.id} is not readable in MEDIA_DIRECTORY: {error.strerror}"
-            raise ServiceUnavailableError("storage_unavailable", message) from error
+            raise PhotoUnreadableError(photo.id, error) from error
         file.write(json.dumps([str(path), f"photos/{photo.id}.jpg"]) + "\n")
 
 

@@ -5,7 +5,7 @@ from flask import Blueprint, Response, send_file
 
 from purlbook.api.authentication import Auth, get_current_user, get_viewer
 from purlbook.api.operations import define_operation
-from purlbook.errors import ServiceUnavailableError
+from purlbook.errors import PhotoUnreadableError
 from purlbook.photos import service
 from purlbook.photos.images import MAX_FILE_BYTES
 from purlbook.photos.schemas import PhotoQuery, PhotoResponse, PhotoUploadRequest
@@ -33,8 +33,7 @@ def get_photo(photo_id: UUID, query: PhotoQuery) -> Response:
     try:
         response = send_file(path, "image/jpeg")
     except OSError as error:
-        message = f"photo {photo_id} is not readable in MEDIA_DIRECTORY: {error.strerror}"
-        raise ServiceUnavailableError("storage_unavailable", message) from error
+        raise PhotoUnreadableError(photo_id, error) from error
 
     response.headers["Cache-Control"] = "private, max-age=86400"
     response.headers["Vary"] = "Authorization"
