@@ -2,20 +2,17 @@
 
 from sqlalchemy import delete, func, select, update
 
-from purlbook.account.derived_texts import (
-    count_own_terms,
-    delete_unused_brand_history,
-    delete_unused_terms,
-)
+from purlbook.account.derived_texts import delete_unused_brand_history, delete_unused_terms
 from purlbook.auth.service import EMAIL_LIMIT
 from purlbook.database import db
+from purlbook.feed.vocabulary import count_terms
 from purlbook.hashing import compute_keyed_hash
 from purlbook.models import Article, Like, Photo, Project, SignInCode, User
 from purlbook.moderation.flags import FLAG_RATE_LIMIT
 from purlbook.photos.attachments import delete_photos
 from purlbook.photos.service import UPLOAD_LIMIT
 from purlbook.rate_limits import reset_rate_limit
-from purlbook.users.service import lock_user
+from purlbook.user_locks import lock_user
 
 
 def wait_for_other_deletions() -> None:
@@ -56,7 +53,8 @@ def delete_account(user: User) -> None:
     delete_hashed_records(user)
     # From here no like, upload or diary write of `user` can commit, so the counts are exact.
     lock_user(user)
-    own_term_counts = count_own_terms(user)
+    # Private projects count too: their terms remain from when they were public.
+    own_term_counts = count_terms(Project.owner_id == user.id)
 
     release_article_photos(user)
     delete_photos(Photo.owner_id == user.id)

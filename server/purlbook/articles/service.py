@@ -16,6 +16,7 @@ from purlbook.errors import ClientIdConflictError, ConflictError, InvalidFieldsE
 from purlbook.models import Article, Photo, User
 from purlbook.photos.attachments import delete_photos, replace_attached_photos
 from purlbook.search_text import normalize_search_text
+from purlbook.user_locks import prevent_user_deletion
 
 FIRST_REVISION = 1
 BODY_ADAPTER = TypeAdapter(list[ArticleBlock])
@@ -111,6 +112,7 @@ def create_article(editor: User, body: ArticleCreateRequest) -> Article:
 
     The update keeps what the editor wrote between a lost response and the retry.
     """
+    prevent_user_deletion(editor)
     inserted_id = db.session.scalar(
         insert(Article)
         .values(id=body.client_id, author_id=editor.id, kind=body.kind)
@@ -130,6 +132,7 @@ def create_article(editor: User, body: ArticleCreateRequest) -> Article:
 
 
 def update_article(editor: User, article_id: UUID, body: ArticleUpdateRequest) -> None:
+    prevent_user_deletion(editor)
     write_next_revision(editor, lock_article(article_id), body, body.expected_revision)
     db.session.commit()
 

@@ -2,7 +2,7 @@
 
 from collections import Counter
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from purlbook.database import db
@@ -18,19 +18,16 @@ from purlbook.visibility import is_project_public
 BATCH_SIZE = 1000
 
 
-def count_public_terms() -> Counter[TermId]:
-    project_texts = select(Project.title, Project.pattern_name, Project.pattern_designer)
-    yarn_texts = select(Yarn.brand, Yarn.line, Yarn.color_name).join(Project)
-    options = {"yield_per": BATCH_SIZE}
+def count_terms(project_condition: ColumnElement[bool]) -> Counter[TermId]:
+    """Count the uses of each term in the projects that match `project_condition`."""
+    projects = select(Project).where(project_condition).execution_options(yield_per=BATCH_SIZE)
+    project_columns = (Project.title, Project.pattern_name, Project.pattern_designer)
+    yarn_columns = (Yarn.brand, Yarn.line, Yarn.color_name)
 
     use_counts: Counter[TermId] = Counter()
-    for texts in db.session.execute(
-        project_texts.where(is_project_public()), execution_options=options
-    ):
+    for texts in db.session.execute(projects.with_only_columns(*project_columns)):
         use_counts.update(extract_project_terms(*texts))
-    for texts in db.session.execute(
-        yarn_texts.where(is_project_public()), execution_options=options
-    ):
+    for texts in db.session.execute(projects.join(Yarn).with_only_columns(*yarn_columns)):
         use_counts.update(extract_yarn_terms(*texts))
     return use_counts
 
@@ -41,7 +38,7 @@ def recount_search_terms() -> None:
         select(SearchTerm.kind, SearchTerm.label, SearchTerm.use_count)
     )
     stored_counts = {(kind, label): use_count for kind, label, use_count in stored_rows}
-    use_counts = count_public_terms()
+    use_counts = count_terms(is_project_public())
     changed_rows = [
         build_term_row(term_id, use_counts[term_id])
         for term_id in sorted(stored_counts.keys() | use_counts.keys())

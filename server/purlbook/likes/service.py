@@ -11,16 +11,14 @@ from purlbook.likes.schemas import LikeState
 from purlbook.models import Like, Project, User
 from purlbook.projects.queries import load_project_cards
 from purlbook.projects.schemas import ProjectCardPage
+from purlbook.user_locks import prevent_user_deletion
 from purlbook.visibility import is_project_listed_for
 
 LIKED_PAGE_SIZE = 20
 
 
 def lock_listed_project(user: User, project_id: UUID) -> Project:
-    """Lock `user`, then the project: the order in which account and project deletion lock them."""
-    db.session.execute(
-        select(User.id).where(User.id == user.id).with_for_update(read=True, key_share=True)
-    )
+    prevent_user_deletion(user)
     project = db.session.scalar(
         select(Project)
         .where(Project.id == project_id, is_project_listed_for(user))

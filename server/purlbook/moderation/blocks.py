@@ -10,6 +10,7 @@ from purlbook.database import db
 from purlbook.errors import InvalidRequestError, NotFoundError
 from purlbook.models import Block, User
 from purlbook.moderation.schemas import BlockedUserPage
+from purlbook.user_locks import prevent_user_deletion
 from purlbook.users.schemas import UserSummary
 
 BLOCK_PAGE_SIZE = 100
@@ -19,7 +20,8 @@ def block_user(blocker: User, user_id: UUID) -> None:
     if user_id == blocker.id:
         raise InvalidRequestError("cannot_block_self", f"userId {user_id} must not be the caller")
 
-    # The key share lock keeps the account from being deleted before the block is committed.
+    prevent_user_deletion(blocker)
+    # The key share lock keeps `user_id` from being deleted before the block is committed.
     blocked_id = db.session.scalar(
         select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True)
     )

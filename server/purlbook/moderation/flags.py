@@ -13,6 +13,7 @@ from purlbook.models import Flag, Project, User
 from purlbook.models.enums import FlagReason
 from purlbook.moderation.schemas import FlagCreateRequest
 from purlbook.rate_limits import RateLimit, consume_rate_limit
+from purlbook.user_locks import prevent_user_deletion
 from purlbook.visibility import is_project_public, is_project_visible_to
 
 FLAG_RATE_LIMIT = RateLimit("flags", max_count=50, window=timedelta(days=1))
@@ -21,6 +22,7 @@ IS_FLAG_OPEN = Flag.resolved_at.is_(None)
 
 def create_flag(reporter: User, body: FlagCreateRequest) -> Flag:
     """Create a flag, or replace the reason and note of the open flag of `reporter`."""
+    prevent_user_deletion(reporter)
     # The share lock keeps the project from being hidden or deleted before the flag is committed.
     owner_id = db.session.scalar(
         select(Project.owner_id)

@@ -12,22 +12,26 @@ from purlbook.models import Project, User
 from purlbook.models.enums import FlagReason
 from purlbook.moderation.flags import resolve_open_flags
 from purlbook.moderation.schemas import HiddenProject, HiddenProjectPage
-from purlbook.projects.locking import commit_revision, lock_owned_project
+from purlbook.projects.locking import commit_revision
 from purlbook.visibility import is_project_public
 
 HIDDEN_PAGE_SIZE = 20
 
 
 def lock_moderated_project(project_id: UUID) -> Project:
-    """Lock a public or hidden project as its owner's writes do, so that no revision is lost."""
-    owner = db.session.scalar(
-        select(User)
+    """Lock the owner of a public or hidden project, as a diary write does, to lose no revision."""
+    db.session.execute(
+        select(User.id)
         .join(Project, Project.owner_id == User.id)
-        .where(Project.id == project_id, is_project_public() | Project.hidden)
+        .where(Project.id == project_id)
+        .with_for_update(of=User, key_share=True)
     )
-    if owner is None:
+    project = db.session.scalar(
+        select(Project).where(Project.id == project_id, is_project_public() | Project.hidden)
+    )
+    if project is None:
         raise NotFoundError("project", project_id)
-    return lock_owned_project(owner, project_id)
+    return project
 
 
 def hide_project(project_id: UUID) -> None:

@@ -2,23 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.orm.interfaces import ORMOption
 
 from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.errors import NotFoundError
 from purlbook.models import Project, User
-
-
-def lock_diary(owner: User) -> None:
-    """Set `diary_updated_at`, which locks the row of `owner` until the transaction ends.
-
-    The lock makes concurrent requests with one client_id create one record.
-    """
-    db.session.execute(
-        update(User).where(User.id == owner.id).values(diary_updated_at=get_utc_now())
-    )
+from purlbook.user_locks import lock_diary
 
 
 def lock_owned_project(owner: User, project_id: UUID, *load_options: ORMOption) -> Project:

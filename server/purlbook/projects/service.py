@@ -11,12 +11,13 @@ from purlbook.errors import ClientIdConflictError, InvalidRequestError
 from purlbook.models import Needle, Photo, Project, Step, User, Yarn
 from purlbook.models.enums import ProgressMode, ProjectStatus
 from purlbook.photos.attachments import delete_photos, replace_attached_photos
-from purlbook.projects.locking import commit_revision, lock_diary, lock_owned_project
+from purlbook.projects.locking import commit_revision, lock_owned_project
 from purlbook.projects.progress import apply_field_changes, apply_restart
 from purlbook.projects.schemas import ProjectCreateRequest, ProjectUpdateRequest
 from purlbook.projects.search_columns import update_search_columns
 from purlbook.projects.search_terms import add_search_terms
 from purlbook.search_text import build_brand_key
+from purlbook.user_locks import lock_diary
 
 
 def validate_project(project: Project) -> None:

@@ -9,9 +9,10 @@ from purlbook.database import db
 from purlbook.errors import ClientIdConflictError, ConflictError, NotFoundError
 from purlbook.models import Photo, Project, Step, User
 from purlbook.photos.attachments import delete_photos, replace_attached_photos
-from purlbook.projects.locking import commit_revision, lock_diary, lock_owned_project
+from purlbook.projects.locking import commit_revision, lock_owned_project
 from purlbook.projects.progress import apply_new_step, apply_step_rows_change
 from purlbook.steps.schemas import StepCreateRequest, StepUpdateRequest
+from purlbook.user_locks import lock_diary
 
 
 def validate_progress_after(project: Project, body: StepCreateRequest) -> None:

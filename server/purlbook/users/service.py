@@ -1,13 +1,13 @@
 import re
 import unicodedata
 
-from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from purlbook.database import db
-from purlbook.errors import ConflictError, UnauthorizedError
+from purlbook.errors import ConflictError
 from purlbook.models import Photo, User
 from purlbook.photos.attachments import replace_attached_photos
+from purlbook.user_locks import lock_user
 from purlbook.users.schemas import UserUpdateRequest
 
 # Joiners and variation selectors, which would let two nicknames look the same.
@@ -18,12 +18,6 @@ def build_nickname_key(nickname: str) -> str:
     """Return the value on which nicknames are unique, regardless of case and Unicode form."""
     folded = unicodedata.normalize("NFKC", INVISIBLE_CHARACTERS.sub("", nickname)).casefold()
     return unicodedata.normalize("NFKC", folded)
-
-
-def lock_user(user: User) -> None:
-    """Lock the row of `user` until the transaction ends, or raise if the account was deleted."""
-    if db.session.scalar(select(User.id).where(User.id == user.id).with_for_update()) is None:
-        raise UnauthorizedError("unauthorized", f"user {user.id} was deleted")
 
 
 def set_nickname(user: User, nickname: str) -> None:

@@ -1,3 +1,5 @@
+from itertools import count, islice
+
 from sqlalchemy import select
 
 from dev.article_factories import build_image, create_published_article
@@ -137,5 +139,18 @@ def test_brand_of_another_public_project_keeps_its_history(owner, owner_client, 
 
 def test_word_longer_than_a_search_query_does_not_prevent_deletion(owner, owner_client):
     create_public_project(owner, pattern_name="k" * 200)
+
+    assert owner_client.delete("/me").status_code == 204
+
+
+def test_diary_with_16_000_distinct_words_does_not_prevent_deletion(owner, owner_client):
+    words = map(chr, count(ord("一")))
+
+    def build_text():
+        return " ".join(islice(words, 100))
+
+    for _ in range(2):
+        yarns = [build_yarn(line=build_text(), colorName=build_text()) for _ in range(40)]
+        create_project(owner, yarns=yarns)
 
     assert owner_client.delete("/me").status_code == 204
