@@ -24,6 +24,11 @@ def normalize_search_text(text: str) -> str:
     return " ".join(unicodedata.normalize("NFC", unaccented).split())
 
 
+def split_words(text: str) -> list[str]:
+    """Return the distinct normalised words of `text`, in order."""
+    return list(dict.fromkeys(normalize_search_text(text).split()))
+
+
 def build_brand_key(brand: str) -> str:
     """Return the key under which the spellings of one yarn brand merge."""
     # Symbols are removed first, because normalisation would expand U+2122 to the letters "tm".

@@ -5,9 +5,10 @@ from collections.abc import Iterable
 
 from sqlalchemy import delete, select
 
+from purlbook.api.schemas import MAX_QUERY_LENGTH
 from purlbook.database import db
 from purlbook.feed.corrections import is_word_listed
-from purlbook.feed.schemas import MAX_QUERY_LENGTH, FeedQuery
+from purlbook.feed.schemas import FeedQuery
 from purlbook.feed.search import build_search, has_match
 from purlbook.feed.suggestions import is_candidate_listed
 from purlbook.models import SearchTerm, TrendSnapshot

@@ -12,7 +12,7 @@ from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.models import Block, Flag, Like, Photo, Project, Report, Step, User
 from purlbook.moderation.schemas import FlagResponse
-from purlbook.projects.queries import PROJECT_QUERY
+from purlbook.projects.queries import select_own_projects
 from purlbook.projects.schemas import ProjectResponse
 from purlbook.reports import queries as report_queries
 from purlbook.steps.schemas import StepResponse
@@ -38,7 +38,7 @@ def select_exported_photos(user: User) -> Select[Photo]:
 
 def build_lists(user: User) -> dict[str, Iterator[ApiModel]]:
     """Return the lists of the document by JSON name. Each runs its query when first read."""
-    projects = PROJECT_QUERY.where(Project.owner_id == user.id).order_by(Project.created_at)
+    projects = select_own_projects(user).order_by(Project.created_at)
     steps = select(Step).where(Step.owner_id == user.id).order_by(Step.date, Step.created_at)
     reports = report_queries.select_reports_with_title(user).order_by(Report.week_start)
     likes = select(Like).where(Like.user_id == user.id).order_by(Like.created_at)
@@ -50,7 +50,7 @@ def build_lists(user: User) -> dict[str, Iterator[ApiModel]]:
         .order_by(Block.created_at)
     )
 
-    project_rows = iterate_rows(projects.params(viewer_id=user.id))
+    project_rows = iterate_rows(projects)
     return {
         "projects": (ProjectResponse.model_validate(row._asdict()) for row in project_rows),
         "steps": iterate_records(StepResponse, steps),

@@ -8,6 +8,7 @@ from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, 
 from pydantic.alias_generators import to_camel
 
 MAX_SHORT_TEXT_LENGTH = 200
+MAX_QUERY_LENGTH = 100
 
 ItemT = TypeVar("ItemT")
 
@@ -56,6 +57,7 @@ ShortText = Annotated[str, Field(min_length=1, max_length=MAX_SHORT_TEXT_LENGTH)
 OptionalShortText = Annotated[
     str | None, Field(max_length=MAX_SHORT_TEXT_LENGTH), SINGLE_LINE, EMPTY_AS_NONE
 ]
+QueryText = Annotated[str, Field(max_length=MAX_QUERY_LENGTH), SINGLE_LINE]
 CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2100, 12, 31))]
 UtcTimestamp = Annotated[
     AwareDatetime,

@@ -2,25 +2,20 @@
 
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import select, tuple_
+from sqlalchemy import SQLColumnExpression, select
 from sqlalchemy.orm import defer, joinedload, selectinload
 
-from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
-from purlbook.api.schemas import UtcTimestamp
+from purlbook.api.pagination import Keyset
 from purlbook.articles.schemas import ArticleListQuery, ArticlePage, ArticleResponse
 from purlbook.database import db
 from purlbook.errors import NotFoundError
 from purlbook.models import Article, User
 from purlbook.models.enums import Role
-from purlbook.search_text import normalize_search_text
+from purlbook.search_text import split_words
 
 ARTICLE_PAGE_SIZE = 20
-EDITOR_SORT_KEY = TypeAdapter(tuple[bool, UtcTimestamp, UUID])
-
-SUMMARY_QUERY = (
-    select(Article).options(defer(Article.body_json, raiseload=True)).limit(ARTICLE_PAGE_SIZE + 1)
-)
+PUBLISHED_KEYSET = Keyset(Article.published_at, Article.id)
+EDITOR_KEYSET = Keyset((~Article.published).label("is_draft"), Article.updated_at, Article.id)
 
 
 def get_article(viewer: User | None, article_id: UUID) -> ArticleResponse:
@@ -38,36 +33,22 @@ def get_article(viewer: User | None, article_id: UUID) -> ArticleResponse:
     return ArticleResponse.model_validate(article)
 
 
-def list_published_articles(filters: ArticleListQuery) -> ArticlePage:
-    query = SUMMARY_QUERY.where(Article.published).order_by(
-        Article.published_at.desc(), Article.id.desc()
-    )
-    if filters.kind:
-        query = query.where(Article.kind == filters.kind)
-    for word in normalize_search_text(filters.q).split():
-        query = query.where(Article.search_text.contains(word, autoescape=True))
-    if filters.cursor:
-        sort_key = tuple_(Article.published_at, Article.id)
-        query = query.where(sort_key < decode_cursor(filters.cursor, TIMESTAMP_SORT_KEY))
+def load_article_page(
+    keyset: Keyset, cursor: str | None, *conditions: SQLColumnExpression[bool]
+) -> ArticlePage:
+    query = select(Article, *keyset.columns).options(defer(Article.body_json, raiseload=True))
+    rows, next_cursor = keyset.load_page(query.where(*conditions), cursor, ARTICLE_PAGE_SIZE)
+    return ArticlePage(items=[row.Article for row in rows], next_cursor=next_cursor)
 
-    articles, next_cursor = split_page(
-        db.session.scalars(query).all(),
-        ARTICLE_PAGE_SIZE,
-        lambda article: (article.published_at, article.id),
-    )
-    return ArticlePage(items=articles, next_cursor=next_cursor)
+
+def list_published_articles(filters: ArticleListQuery) -> ArticlePage:
+    words = split_words(filters.q)
+    conditions = [Article.search_text.contains(word, autoescape=True) for word in words]
+    if filters.kind:
+        conditions.append(Article.kind == filters.kind)
+    return load_article_page(PUBLISHED_KEYSET, filters.cursor, Article.published, *conditions)
 
 
 def list_all_articles(cursor: str | None) -> ArticlePage:
     """List drafts, then published articles, each by latest change."""
-    sort_columns = (~Article.published, Article.updated_at, Article.id)
-    query = SUMMARY_QUERY.order_by(*(column.desc() for column in sort_columns))
-    if cursor:
-        query = query.where(tuple_(*sort_columns) < decode_cursor(cursor, EDITOR_SORT_KEY))
-
-    articles, next_cursor = split_page(
-        db.session.scalars(query).all(),
-        ARTICLE_PAGE_SIZE,
-        lambda article: (not article.published, article.updated_at, article.id),
-    )
-    return ArticlePage(items=articles, next_cursor=next_cursor)
+    return load_article_page(EDITOR_KEYSET, cursor)

@@ -5,13 +5,19 @@ from uuid import UUID
 from pydantic import Field
 
 from purlbook.api.pagination import PageQuery
-from purlbook.api.schemas import EMPTY_AS_NONE, SINGLE_LINE, ApiModel, Page, define_omittable_field
+from purlbook.api.schemas import (
+    EMPTY_AS_NONE,
+    MAX_QUERY_LENGTH,
+    SINGLE_LINE,
+    ApiModel,
+    Page,
+    QueryText,
+    define_omittable_field,
+)
 from purlbook.articles.blocks import ArticleBlock
 from purlbook.models.enums import ArticleKind
 from purlbook.photos.schemas import PhotoResponse
 from purlbook.users.schemas import UserSummary
-
-MAX_QUERY_LENGTH = 100
 
 Title = Annotated[str, Field(max_length=120), SINGLE_LINE]
 Body = Annotated[list[ArticleBlock], Field(max_length=200)]
@@ -41,7 +47,7 @@ class ArticleUpdateRequest(ArticleChanges):
 
 class ArticleListQuery(PageQuery):
     kind: ArticleKind | None = None
-    q: Annotated[str, Field(max_length=MAX_QUERY_LENGTH), SINGLE_LINE] = ""
+    q: QueryText = ""
 
 
 class ArticleSummary(ApiModel):

@@ -2,8 +2,9 @@
 
 from sqlalchemy import func, select
 
+from purlbook.api.schemas import MAX_QUERY_LENGTH
 from purlbook.database import db
-from purlbook.feed.schemas import MAX_QUERY_LENGTH, FeedQuery
+from purlbook.feed.schemas import FeedQuery
 from purlbook.feed.search import build_search, has_match
 from purlbook.models import Project, SearchTerm, User
 from purlbook.models.search_term import SearchTermKind

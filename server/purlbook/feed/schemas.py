@@ -1,20 +1,16 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from purlbook.api.pagination import PageQuery
-from purlbook.api.schemas import SINGLE_LINE, ApiModel, OptionalShortText, Page
+from purlbook.api.schemas import ApiModel, OptionalShortText, Page, QueryText
 from purlbook.models.enums import ColorFamily, ProjectStatus, YarnWeight
 from purlbook.projects.schemas import ProjectCard
 from purlbook.users.schemas import UserSummary
 
-MAX_QUERY_LENGTH = 100
 MAX_RESULT_COUNT = 100
-
-QueryText = Annotated[str, Field(max_length=MAX_QUERY_LENGTH), SINGLE_LINE]
 
 
 class FeedQuery(PageQuery):

@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 
-from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.api.pagination import Keyset
 from purlbook.database import db
 from purlbook.errors import ForbiddenError, NotFoundError
 from purlbook.likes.schemas import LikeState
@@ -15,6 +15,7 @@ from purlbook.user_locks import prevent_user_deletion
 from purlbook.visibility import is_project_listed_for
 
 LIKED_PAGE_SIZE = 20
+LIKED_KEYSET = Keyset(Like.created_at, Like.project_id)
 
 
 def lock_listed_project(user: User, project_id: UUID) -> Project:
@@ -54,16 +55,10 @@ def unlike_project(user: User, project_id: UUID) -> LikeState:
 
 def list_liked_projects(user: User, cursor: str | None) -> ProjectCardPage:
     query = (
-        select(Like.created_at, Like.project_id)
+        select(*LIKED_KEYSET.columns)
         .join(Project)
         .where(Like.user_id == user.id, is_project_listed_for(user))
-        .order_by(Like.created_at.desc(), Like.project_id.desc())
-        .limit(LIKED_PAGE_SIZE + 1)
     )
-    if cursor:
-        sort_key = tuple_(Like.created_at, Like.project_id)
-        query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
-
-    likes, next_cursor = split_page(db.session.execute(query).all(), LIKED_PAGE_SIZE, tuple)
+    likes, next_cursor = LIKED_KEYSET.load_page(query, cursor, LIKED_PAGE_SIZE)
     cards = load_project_cards(user, [like.project_id for like in likes])
     return ProjectCardPage(items=cards, next_cursor=next_cursor)

@@ -43,4 +43,5 @@ class Step(Base):
     )
 
 
-TIMELINE_ORDER = (Step.date.desc(), Step.created_at.desc(), Step.id.desc())
+TIMELINE_COLUMNS = (Step.date, Step.created_at, Step.id)
+TIMELINE_ORDER = tuple(column.desc() for column in TIMELINE_COLUMNS)

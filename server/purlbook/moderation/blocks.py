@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.api.pagination import Keyset
 from purlbook.database import db
 from purlbook.errors import InvalidRequestError, NotFoundError
 from purlbook.models import Block, User
@@ -14,6 +14,7 @@ from purlbook.user_locks import prevent_user_deletion
 from purlbook.users.schemas import UserSummary
 
 BLOCK_PAGE_SIZE = 100
+BLOCK_KEYSET = Keyset(Block.created_at, Block.blocked_id)
 
 
 def block_user(blocker: User, user_id: UUID) -> None:
@@ -43,18 +44,10 @@ def unblock_user(blocker: User, user_id: UUID) -> None:
 
 def list_blocked_users(blocker: User, cursor: str | None) -> BlockedUserPage:
     query = (
-        select(User, Block.created_at)
+        select(User, *BLOCK_KEYSET.columns)
         .join(Block, Block.blocked_id == User.id)
         .where(Block.blocker_id == blocker.id)
-        .order_by(Block.created_at.desc(), Block.blocked_id.desc())
-        .limit(BLOCK_PAGE_SIZE + 1)
     )
-    if cursor:
-        sort_key = tuple_(Block.created_at, Block.blocked_id)
-        query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
-
-    rows, next_cursor = split_page(
-        db.session.execute(query).all(), BLOCK_PAGE_SIZE, lambda row: (row.created_at, row.User.id)
-    )
+    rows, next_cursor = BLOCK_KEYSET.load_page(query, cursor, BLOCK_PAGE_SIZE)
     items = [UserSummary.model_validate(row.User) for row in rows]
     return BlockedUserPage(items=items, next_cursor=next_cursor)

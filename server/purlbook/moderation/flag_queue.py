@@ -4,10 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.api.pagination import Keyset
 from purlbook.database import db
 from purlbook.models import Flag, Project, User
 from purlbook.moderation.flags import IS_FLAG_OPEN
@@ -30,6 +30,7 @@ QUEUE = (
     .group_by(Flag.project_id)
     .subquery()
 )
+QUEUE_KEYSET = Keyset(QUEUE.c.last_flagged_at, QUEUE.c.project_id)
 
 
 def load_reason_summaries(project_ids: Sequence[UUID]) -> dict[UUID, list[FlagReasonSummary]]:
@@ -50,19 +51,7 @@ def load_reason_summaries(project_ids: Sequence[UUID]) -> dict[UUID, list[FlagRe
 
 
 def list_flagged_projects(editor: User, cursor: str | None) -> FlaggedProjectPage:
-    query = (
-        select(QUEUE)
-        .order_by(QUEUE.c.last_flagged_at.desc(), QUEUE.c.project_id.desc())
-        .limit(QUEUE_PAGE_SIZE + 1)
-    )
-    if cursor:
-        sort_key = tuple_(QUEUE.c.last_flagged_at, QUEUE.c.project_id)
-        query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
-    rows, next_cursor = split_page(
-        db.session.execute(query).all(),
-        QUEUE_PAGE_SIZE,
-        lambda row: (row.last_flagged_at, row.project_id),
-    )
+    rows, next_cursor = QUEUE_KEYSET.load_page(select(QUEUE), cursor, QUEUE_PAGE_SIZE)
 
     row_by_project_id = {row.project_id: row for row in rows}
     project_ids = list(row_by_project_id)

@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 
-from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.api.pagination import Keyset
 from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.errors import NotFoundError
@@ -16,6 +16,7 @@ from purlbook.projects.locking import commit_revision
 from purlbook.visibility import is_project_public
 
 HIDDEN_PAGE_SIZE = 20
+HIDDEN_KEYSET = Keyset(Project.hidden_at, Project.id)
 
 
 def lock_moderated_project(project_id: UUID) -> Project:
@@ -65,15 +66,7 @@ def list_hidden_projects(cursor: str | None) -> HiddenProjectPage:
         )
         .join(User, User.id == Project.owner_id)
         .where(Project.hidden)
-        .order_by(Project.hidden_at.desc(), Project.id.desc())
-        .limit(HIDDEN_PAGE_SIZE + 1)
     )
-    if cursor:
-        sort_key = tuple_(Project.hidden_at, Project.id)
-        query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
-
-    rows, next_cursor = split_page(
-        db.session.execute(query).all(), HIDDEN_PAGE_SIZE, lambda row: (row.hidden_at, row.id)
-    )
+    rows, next_cursor = HIDDEN_KEYSET.load_page(query, cursor, HIDDEN_PAGE_SIZE)
     items = [HiddenProject.model_validate(row) for row in rows]
     return HiddenProjectPage(items=items, next_cursor=next_cursor)

@@ -5,9 +5,9 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, case, select, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, case, select
 
-from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor, split_page
+from purlbook.api.pagination import Keyset
 from purlbook.database import db
 from purlbook.errors import NotFoundError
 from purlbook.models import Project, User
@@ -16,6 +16,8 @@ from purlbook.projects.schemas import ProjectCard, ProjectPage, ProjectResponse
 from purlbook.visibility import is_project_public, is_project_visible_to
 
 OWN_PROJECT_PAGE_SIZE = 200
+# The columns are immutable, so a write between two pages cannot make a device miss a project.
+OWN_PROJECT_KEYSET = Keyset(Project.created_at, Project.id)
 
 
 def select_fields(
@@ -64,22 +66,13 @@ def get_project(viewer: User | None, project_id: UUID) -> ProjectResponse:
     return ProjectResponse.model_validate(row._asdict())
 
 
-def list_own_projects(owner: User, cursor: str | None) -> ProjectPage:
-    # The sort key is immutable, so a write between two pages cannot make a device miss a project.
-    query = (
-        PROJECT_QUERY.where(Project.owner_id == owner.id)
-        .order_by(Project.created_at.desc(), Project.id.desc())
-        .limit(OWN_PROJECT_PAGE_SIZE + 1)
-    )
-    if cursor:
-        sort_key = tuple_(Project.created_at, Project.id)
-        query = query.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
+def select_own_projects(owner: User) -> Select[*tuple[Any, ...]]:
+    return PROJECT_QUERY.where(Project.owner_id == owner.id).params(viewer_id=owner.id)
 
-    rows, next_cursor = split_page(
-        db.session.execute(query, {"viewer_id": owner.id}).all(),
-        OWN_PROJECT_PAGE_SIZE,
-        lambda row: (row.created_at, row.id),
-    )
+
+def list_own_projects(owner: User, cursor: str | None) -> ProjectPage:
+    query = select_own_projects(owner)
+    rows, next_cursor = OWN_PROJECT_KEYSET.load_page(query, cursor, OWN_PROJECT_PAGE_SIZE)
     items = [ProjectResponse.model_validate(row._asdict()) for row in rows]
     return ProjectPage(items=items, next_cursor=next_cursor)
 

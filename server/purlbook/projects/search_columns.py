@@ -1,5 +1,5 @@
 from purlbook.models import Project
-from purlbook.search_text import normalize_search_text
+from purlbook.search_text import split_words
 
 
 def update_search_columns(project: Project) -> None:
@@ -8,8 +8,7 @@ def update_search_columns(project: Project) -> None:
     for yarn in project.yarns:
         texts += [yarn.brand, yarn.line, yarn.color_name]
 
-    words = normalize_search_text(" ".join(filter(None, texts))).split()
-    project.search_text = " ".join(dict.fromkeys(words))
+    project.search_text = " ".join(split_words(" ".join(filter(None, texts))))
     project.brand_keys = sorted({yarn.brand_key for yarn in project.yarns})
     project.color_families = sorted({yarn.color_family.value for yarn in project.yarns})
     project.yarn_weights = sorted({yarn.weight.value for yarn in project.yarns})

@@ -2,10 +2,9 @@
 
 from datetime import date
 
-from pydantic import TypeAdapter
 from sqlalchemy import Select, func, select
 
-from purlbook.api.pagination import decode_cursor, split_page
+from purlbook.api.pagination import Keyset
 from purlbook.database import db
 from purlbook.errors import NotFoundError
 from purlbook.models import Photo, Project, Report, Step, User
@@ -23,7 +22,7 @@ from purlbook.reports.weeks import WEEK
 
 REPORT_PAGE_SIZE = 30
 MAX_PHOTO_COUNT = 60
-WEEK_SORT_KEY = TypeAdapter(tuple[date])
+REPORT_KEYSET = Keyset(Report.week_start)
 
 
 def select_reports_with_title(user: User) -> Select[Report, str]:
@@ -40,17 +39,9 @@ def build_response(user: User, report: Report, featured_title: str | None) -> Re
 
 
 def list_reports(user: User, cursor: str | None) -> ReportPage:
-    query = select_reports_with_title(user).order_by(Report.week_start.desc())
-    if cursor:
-        (cursor_week_start,) = decode_cursor(cursor, WEEK_SORT_KEY)
-        query = query.where(Report.week_start < cursor_week_start)
-
-    rows = db.session.execute(query.limit(REPORT_PAGE_SIZE + 1))
-    items, next_cursor = split_page(
-        [build_response(user, report, featured_title) for report, featured_title in rows],
-        REPORT_PAGE_SIZE,
-        lambda report: (report.week_start,),
-    )
+    query = select_reports_with_title(user).add_columns(*REPORT_KEYSET.columns)
+    rows, next_cursor = REPORT_KEYSET.load_page(query, cursor, REPORT_PAGE_SIZE)
+    items = [build_response(user, row.Report, row.title) for row in rows]
     total_count = db.session.scalars(select(func.count()).where(Report.user_id == user.id)).one()
     return ReportPage(items=items, next_cursor=next_cursor, total_count=total_count)
 
