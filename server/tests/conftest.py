@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from threading import Barrier
 
+import hypothesis
 import pytest
 from flask.testing import FlaskClient
 
@@ -18,6 +19,18 @@ from purlbook.database import db
 from purlbook.dependencies import get_dependencies
 from purlbook.photos.storage import DiskPhotoStorage
 from tests.support.smtp_server import FakeSmtpServer
+
+# Every run generates the same examples, and none fails because the machine is slow.
+hypothesis.settings.register_profile(
+    "deterministic",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[
+        hypothesis.HealthCheck.too_slow,
+        hypothesis.HealthCheck.function_scoped_fixture,
+    ],
+)
+hypothesis.settings.load_profile("deterministic")
 
 
 class IsolatedClient(FlaskClient):

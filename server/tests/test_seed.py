@@ -23,7 +23,7 @@ def use_small_photos(monkeypatch):
 
 
 @pytest.mark.parametrize(
-    "now", ["2027-01-04T12:00:00+00:00", "2027-01-10T23:00:00+00:00"], ids=["Monday", "Sunday"]
+    "now", ["2027-01-04T00:30:00+00:00", "2027-01-10T23:00:00+00:00"], ids=["Monday", "Sunday"]
 )
 def test_last_five_reports_of_knitter_login_show_every_character(time_machine, now):
     time_machine.move_to(now)

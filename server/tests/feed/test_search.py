@@ -2,7 +2,7 @@ import unicodedata
 from datetime import timedelta
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from dev.factories import build_yarn, create_project, create_public_project, save_record
@@ -155,7 +155,6 @@ def test_invalid_parameter_is_named_in_error(get_feed, query):
 
 
 @pytest.mark.parametrize("path", ["/feed", "/feed/suggestions"])
-@settings(deadline=None, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(query_text=st.text(max_size=30))
 def test_any_query_text_is_accepted(visitor_client, path, query_text):
     assert visitor_client.get(path, query_string={"q": query_text}).status_code == 200

@@ -1,11 +1,8 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from dev.factories import create_block, create_project, save_record
-from purlbook.clock import get_utc_now
 
 
 def post_flag(client, project, **fields):
@@ -93,11 +90,10 @@ def test_51st_flag_in_one_day_is_rate_limited(project, other_client):
     assert status_codes == [201] * 50 + [429]
 
 
-def test_rate_limit_ends_after_one_day(project, other_client):
+def test_rate_limit_ends_after_one_day(project, other_client, advance_time):
     for _ in range(50):
         post_flag(other_client, project)
 
-    with time_machine.travel(get_utc_now() + timedelta(days=1)):
-        response = post_flag(other_client, project)
+    advance_time(days=1)
 
-    assert response.status_code == 201
+    assert post_flag(other_client, project).status_code == 201

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from dev.factories import create_photo
@@ -33,13 +33,9 @@ def test_no_input_causes_server_error(operation, records, user_by_caller, create
     record_ids = [create_photo(user).id]
     record_ids += [value for value in records.path_values.values() if isinstance(value, UUID)]
     initial_rows = read_all_rows()
+    example_count = min(1 + EXAMPLE_COUNT_PER_INPUT * len(operation.inputs), MAX_EXAMPLE_COUNT)
 
-    @settings(
-        max_examples=min(1 + EXAMPLE_COUNT_PER_INPUT * len(operation.inputs), MAX_EXAMPLE_COUNT),
-        derandomize=True,
-        deadline=None,
-        suppress_health_check=[HealthCheck.too_slow],
-    )
+    @settings(max_examples=example_count)
     @given(build_changes_strategy(operation, record_ids), st.booleans(), st.data())
     def send_example(changes, is_malformed, data):
         inputs = build_valid_inputs(operation, records)
