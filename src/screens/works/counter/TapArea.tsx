@@ -1,13 +1,14 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useEffect, useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {AppPressable} from '../../../components/AppPressable';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {useFormatters} from '../../../lib/hooks/useFormatters';
-import {createThemedStyles} from '../../../styles/theme';
-import {spacing} from '../../../styles/tokens';
+import {useColors, useIsDarkTheme} from '../../../styles/theme';
+import {type ColorName, spacing} from '../../../styles/tokens';
 
 interface TapAreaProps {
   lastTapAt: string | null;
@@ -17,13 +18,13 @@ interface TapAreaProps {
 
 interface LastTapTimeProps {
   timestamp: string;
+  color: ColorName;
 }
 
 const REFRESH_INTERVAL_MS = 20_000;
 
-const LastTapTime = ({timestamp}: LastTapTimeProps) => {
+const LastTapTime = ({timestamp, color}: LastTapTimeProps) => {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {formatRelativeTime} = useFormatters();
   const [, forceRender] = useReducer((count: number) => count + 1, 0);
 
@@ -36,7 +37,7 @@ const LastTapTime = ({timestamp}: LastTapTimeProps) => {
   return (
     <AppText
       variant="caption"
-      color="onPrimary"
+      color={color}
       align="center"
       style={styles.lastTap}>
       {t('diaryTools.counter.lastTap', {age: formatRelativeTime(timestamp)})}
@@ -46,23 +47,29 @@ const LastTapTime = ({timestamp}: LastTapTimeProps) => {
 
 export const TapArea = ({lastTapAt, isAtLimit, onPress}: TapAreaProps) => {
   const {t} = useTranslation();
-  const styles = useStyles();
+  const colors = useColors();
+  // The screen stays on for a whole evening, so the dark theme avoids a large bright area.
+  const isDarkTheme = useIsDarkTheme();
+  const backgroundColor = isDarkTheme
+    ? colors.primaryContainer
+    : colors.primary;
+  const color = isDarkTheme ? 'primary' : 'onPrimary';
 
   return (
     <AppPressable
       disabled={isAtLimit}
       onPress={() => onPress()}
-      style={styles.area}>
-      <Icon icon={faPlus} size={52} color="onPrimary" />
-      <AppText variant="bodyStrong" color="onPrimary" align="center">
+      style={[styles.area, {backgroundColor}]}>
+      <Icon icon={faPlus} size={52} color={color} />
+      <AppText variant="bodyStrong" color={color} align="center">
         {t(isAtLimit ? 'diaryTools.counter.limit' : 'diaryTools.counter.tap')}
       </AppText>
-      {lastTapAt && <LastTapTime timestamp={lastTapAt} />}
+      {lastTapAt && <LastTapTime timestamp={lastTapAt} color={color} />}
     </AppPressable>
   );
 };
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
     alignItems: 'center',
@@ -71,7 +78,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.large,
     paddingVertical: 48,
     borderRadius: 32,
-    backgroundColor: colors.primary,
   },
   lastTap: {position: 'absolute', bottom: spacing.large},
-}));
+});

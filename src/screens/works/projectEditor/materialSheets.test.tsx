@@ -127,14 +127,17 @@ test('closing the yarn sheet with changes asks before discarding them', async ()
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('a needle size typed as "3,75" is added as 3.75 mm', async () => {
-  await renderDiary('ProjectEditor');
+test('a needle size typed as "3,75" is saved as 3.75 mm', async () => {
+  const {platform} = await renderDiary('ProjectEditor');
 
   await pressButton('Add needles');
   await fillField('Size in mm', '3,75');
   await pressButton('Save needles');
+  await screen.findByText('3.75 mm circular');
+  await pressButton('Save');
 
-  expect(await screen.findByText('3.75 mm circular')).toBeOnTheScreen();
+  const [write] = await waitForQueuedWrites(platform);
+  expect(write.fields.needles).toMatchObject([{sizeMm: 3.75}]);
 });
 
 test.each(['', '1.25', '26', 'US 7'])(

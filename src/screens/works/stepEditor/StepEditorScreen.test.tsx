@@ -132,8 +132,9 @@ test('a picked photo is resized to 2,048 pixels at quality 0.8', async () => {
   const resizeToJpeg = jest.spyOn(platform.imageResizer, 'resizeToJpeg');
 
   await pressButton('Camera');
+  await screen.findByLabelText('Remove photo 1');
+  await saveAndGetFields(platform);
 
-  await screen.findByText('1 of 6');
   expect(resizeToJpeg).toHaveBeenCalledWith(expect.any(String), {
     maxSidePixels: 2048,
     quality: 0.8,
@@ -198,6 +199,7 @@ test('a denied camera offers the library instead', async () => {
 
   await pressButton('Camera');
   await pressButton('Choose from library');
+  await screen.findByLabelText('Remove photo 1');
 
-  expect(await screen.findByLabelText('Remove photo 1')).toBeOnTheScreen();
+  expect((await saveAndGetFields(platform)).photoIds).toHaveLength(1);
 });

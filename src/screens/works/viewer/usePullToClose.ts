@@ -5,13 +5,13 @@ import type {GalleryProps} from 'react-native-zoom-toolkit';
 
 type PullHandler = NonNullable<GalleryProps['onVerticalPull']>;
 
-const MIN_PULL_DISTANCE = 100;
+const MIN_PULL_DISTANCE = 160;
 
-/** Returns an `onVerticalPull` worklet that goes back when a photo is pulled down and released. */
+/** Returns an `onVerticalPull` worklet that goes back when a photo is pulled down. */
 export const usePullToClose = (): PullHandler => {
   const navigation = useNavigation();
 
-  // The gallery reports each frame of the release animation, and only the first may go back.
+  // The gallery reports each frame of the pull, and only the first may go back.
   const closeViewer = useCallback(() => {
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -19,9 +19,10 @@ export const usePullToClose = (): PullHandler => {
   }, [navigation]);
 
   return useCallback<PullHandler>(
-    ({translateY, released}) => {
+    ({translateY}) => {
       'worklet';
-      if (released && translateY >= MIN_PULL_DISTANCE) {
+      // `released` is not usable: with reduced motion, the gallery resets it before reporting it.
+      if (translateY >= MIN_PULL_DISTANCE) {
         scheduleOnRN(closeViewer);
       }
     },
