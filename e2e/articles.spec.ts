@@ -69,6 +69,26 @@ test('the preview shows a selected word in bold', async ({
   await expect(getArticleBody(page).locator('strong')).toHaveText('Always');
 });
 
+test('the preview gives a photo that is not uploaded yet its own proportions', async ({
+  phone,
+  editor,
+  page,
+}) => {
+  await openEditorArea(phone, editor);
+  await phone.pressButton('New article');
+  await phone.pressButton('Add block');
+  await phone.pressButton('Image');
+  await phone.pickPhotos('Choose from library', ['article-2.jpg']);
+  await phone.getByText('Change photo').waitFor();
+
+  await phone.pressButton('Preview');
+
+  await expect(getArticleBody(page).getByRole('button')).toHaveCSS(
+    'aspect-ratio',
+    '1.5 / 1',
+  );
+});
+
 test('a moved block stays at its position on the screen', async ({
   phone,
   editor,
@@ -216,7 +236,11 @@ test('the related pattern opens the Feed with the projects that its card counts'
     patternName: 'Harbour Yoke',
   });
   await knitter.createProject({title: 'Public socks', visibility: 'public'});
-  await readAsVisitor(phone, editor, {relatedPattern: 'Harbour Yoke'});
+  const article = await createArticle(editor, {
+    published: true,
+    relatedPattern: 'Harbour Yoke',
+  });
+  await phone.launchApp(knitter, `/article/${article.id}`);
 
   await phone.getByText('See 1 project in the feed').click();
 

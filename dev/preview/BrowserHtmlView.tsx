@@ -27,7 +27,10 @@ export const BrowserHtmlView = ({
   const handleLoad = async (event: SyntheticEvent<HTMLIFrameElement>) => {
     const frameDocument = event.currentTarget.contentDocument;
     for (const {family, data} of await Promise.all(fontDownloads)) {
-      frameDocument?.fonts.add(new FontFace(family, data, {weight: '400 600'}));
+      const style = family.endsWith('Italic') ? 'italic' : 'normal';
+      frameDocument?.fonts.add(
+        new FontFace(family, data, {style, weight: '400 600'}),
+      );
     }
 
     // eslint-disable-next-line no-new-func

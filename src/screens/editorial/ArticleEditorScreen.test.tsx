@@ -4,6 +4,15 @@ import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
 import {buildArticle, buildImage} from '../../../dev/testing/exampleArticles';
 import {renderArticleEditor} from '../../../dev/testing/renderArticleEditor';
 
+const refuseField = (server, code, path) =>
+  server.setHandler(
+    'PATCH /articles/:articleId',
+    () =>
+      new Response(JSON.stringify({error: {code, fields: {[path]: code}}}), {
+        status: 422,
+      }),
+  );
+
 const renderConflict = async () => {
   const editor = await renderArticleEditor(buildArticle({revision: 1}));
   editor.server.setHandler('GET /articles/:articleId', () =>
@@ -51,6 +60,15 @@ describe('saving', () => {
     expect(server.listRequests('POST /photos')).toMatchObject([
       {body: {clientId: bodyJson[1].photoId}},
     ]);
+  });
+
+  test('a link that the server refuses is marked in its block', async () => {
+    const {server, pressButton} = await renderArticleEditor(buildArticle());
+    refuseField(server, 'invalid_request', 'bodyJson.0.paragraph.spans.0.url');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^One of these links/)).toBeOnTheScreen();
   });
 
   test('a title over the limit shows its error', async () => {
@@ -142,14 +160,7 @@ describe('a change by another editor', () => {
     const {server, pressButton} = await renderArticleEditor(
       buildArticle({bodyJson: [buildImage('swatch')]}),
     );
-    const error = {
-      code: 'article_photo_missing',
-      fields: {'bodyJson.0.photoId': 'deleted'},
-    };
-    server.setHandler(
-      'PATCH /articles/:articleId',
-      () => new Response(JSON.stringify({error}), {status: 422}),
-    );
+    refuseField(server, 'article_photo_missing', 'bodyJson.0.photoId');
 
     await pressButton('Save');
 

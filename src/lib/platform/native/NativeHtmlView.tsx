@@ -19,6 +19,7 @@ const readFontBase64 = (family: string): Promise<string> =>
 // The weight range keeps the web view from emboldening a file that is already semibold.
 const loadFontFace = async (family: string): Promise<string> => `@font-face {
   font-family: '${family}';
+  font-style: ${family.endsWith('Italic') ? 'italic' : 'normal'};
   font-weight: 400 600;
   src: url(data:font/ttf;base64,${await readFontBase64(family)});
 }`;

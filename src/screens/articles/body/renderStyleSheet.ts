@@ -28,9 +28,9 @@ body > :last-child { margin-bottom: 0; }
 
 p { white-space: pre-line; }
 .gap { display: block; height: 0.7rem; }
-em { font-family: ${listFamilies(fonts.sansItalic)}; font-style: normal; }
+em { font-family: ${listFamilies(fonts.sansItalic)}; }
 strong { font-family: ${listFamilies(fonts.sansStrong)}; font-weight: 600; }
-strong em { font-family: inherit; font-style: italic; }
+strong em { font-family: inherit; }
 a { color: ${colors.primary}; text-underline-offset: 0.18em; }
 
 h2, h3 { font: 600 1.3rem/1.28 ${listFamilies(fonts.serif)}; margin-top: 1.9rem; }

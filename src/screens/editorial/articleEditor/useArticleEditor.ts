@@ -14,6 +14,12 @@ import type {ArticleFormValues} from './articleForm';
 import {type Conflict, sendEdit} from './sendEdit';
 import {useArticleForm} from './useArticleForm';
 
+// Matches, for example, `bodyJson.2.paragraph.spans.0.url`, whose form field is `bodyJson.2.spans`.
+const LINK_PATH = /^(bodyJson\.\d+)\.\w+\.(\w+)\.\d+\.url$/;
+
+const toFormPath = (requestPath: string) =>
+  requestPath.replace(LINK_PATH, '$1.$2') as FieldPath<ArticleFormValues>;
+
 export const useArticleEditor = (
   initialEdit: ArticleEdit,
   isRestored: boolean,
@@ -38,14 +44,23 @@ export const useArticleEditor = (
 
   const showSaveError = (error: unknown) => {
     const {code, fields} = toApiError(error);
-    if (code !== 'article_photo_missing') {
-      form.setError('root', {message: getErrorMessage(error)});
-      return;
-    }
-    form.setError('root', {message: t('editorial.photo.missingSummary')});
-    // The server names each field by its path in the request, which is its path in the form.
-    for (const path of Object.keys(fields) as FieldPath<ArticleFormValues>[]) {
-      form.setError(path, {message: t('editorial.photo.missing')});
+    const isPhotoMissing = code === 'article_photo_missing';
+    form.setError('root', {
+      message: isPhotoMissing
+        ? t('editorial.photo.missingSummary')
+        : getErrorMessage(error),
+    });
+
+    for (const requestPath of Object.keys(fields)) {
+      if (isPhotoMissing || LINK_PATH.test(requestPath)) {
+        form.setError(toFormPath(requestPath), {
+          message: t(
+            isPhotoMissing
+              ? 'editorial.photo.missing'
+              : 'editorial.link.refused',
+          ),
+        });
+      }
     }
   };
 
