@@ -89,7 +89,9 @@ scene('Article states', async ({phone, server, t, page, captureScreen}) => {
   await phone.getByText(t('common.loadError.title')).waitFor();
   await captureScreen('articles-detail-error');
 
-  await page.route(ARTICLE_URL, route => route.fulfill({status: 404}));
+  await page.route(ARTICLE_URL, route =>
+    route.fulfill({status: 404, json: {error: {code: 'article_not_found'}}}),
+  );
   await phone.pressButton(t('common.retry'));
   await phone.getByText(t('articles.unavailable.title')).waitFor();
   await captureScreen('articles-detail-unavailable');

@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import ArticlesIllustration from '../../../assets/illustrations/empty_articles.svg';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {HeroHeader} from '../../components/HeroHeader';
 import {LoadError} from '../../components/LoadError';
-import {NavigationHeader} from '../../components/NavigationHeader';
+import {BackButton, NavigationHeader} from '../../components/NavigationHeader';
 import {OfflineCopyBanner} from '../../components/OfflineCopyBanner';
 import {Screen} from '../../components/Screen';
 import type {ArticleResponse} from '../../lib/api/generated';
@@ -16,6 +17,7 @@ import {joinDetails} from '../../lib/i18n/formatters';
 import {selectIsEditor} from '../../lib/store/sessionSlice';
 import type {RootScreenProps} from '../../navigation/types';
 import {useOpenTab} from '../../navigation/useOpenTab';
+import {sizes} from '../../styles/tokens';
 import {ArticleDetailSkeleton} from './ArticleSkeletons';
 import {ArticleReader} from './detail/ArticleReader';
 import {MoreArticles} from './detail/MoreArticles';
@@ -47,6 +49,20 @@ const PublishedArticle = ({article, banner}: PublishedArticleProps) => {
       onEdit={isEditor ? openEditor : undefined}>
       <MoreArticles articleId={article.id} />
     </ArticleReader>
+  );
+};
+
+const LoadingArticle = () => {
+  const {top} = useSafeAreaInsets();
+
+  return (
+    <Screen isFullBleed>
+      <ArticleDetailSkeleton />
+      <NavigationHeader
+        leading={<BackButton variant="surface" />}
+        style={[styles.floatingHeader, {top}]}
+      />
+    </Screen>
   );
 };
 
@@ -84,12 +100,7 @@ export const ArticleDetailScreen = ({
   }
 
   if (isLoading) {
-    return (
-      <Screen isFullBleed>
-        <HeroHeader title="" isCollapsed={false} />
-        <ArticleDetailSkeleton />
-      </Screen>
-    );
+    return <LoadingArticle />;
   }
 
   return (
@@ -99,3 +110,7 @@ export const ArticleDetailScreen = ({
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  floatingHeader: {position: 'absolute', paddingHorizontal: sizes.screenMargin},
+});
