@@ -1,3 +1,4 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
 
 import {registerRootComponent} from 'expo';

@@ -5,12 +5,19 @@ import {AppText} from './AppText';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 
+export interface SheetAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface ConfirmSheetProps {
   controller: SheetController;
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** A third choice, between confirming and cancelling. */
+  alternative?: SheetAction;
   isDestructive?: boolean;
   /** Called after the sheet has closed. */
   onConfirm: () => void;
@@ -22,6 +29,7 @@ export const ConfirmSheet = ({
   message,
   confirmLabel,
   cancelLabel,
+  alternative,
   isDestructive,
   onConfirm,
 }: ConfirmSheetProps) => {
@@ -34,6 +42,13 @@ export const ConfirmSheet = ({
         variant={isDestructive ? 'destructive' : 'primary'}
         onPress={() => controller.close(onConfirm)}
       />
+      {alternative && (
+        <Button
+          label={alternative.label}
+          variant="secondary"
+          onPress={() => controller.close(alternative.onPress)}
+        />
+      )}
       <Button
         label={cancelLabel ?? t('common.cancel')}
         variant="secondary"

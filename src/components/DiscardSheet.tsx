@@ -1,14 +1,19 @@
 import {useTranslation} from 'react-i18next';
 
 import type {SheetController} from '../lib/hooks/useSheet';
-import {ConfirmSheet} from './ConfirmSheet';
+import {ConfirmSheet, type SheetAction} from './ConfirmSheet';
 
 interface DiscardSheetProps {
   controller: SheetController;
+  alternative?: SheetAction;
   onDiscard: () => void;
 }
 
-export const DiscardSheet = ({controller, onDiscard}: DiscardSheetProps) => {
+export const DiscardSheet = ({
+  controller,
+  alternative,
+  onDiscard,
+}: DiscardSheetProps) => {
   const {t} = useTranslation();
 
   return (
@@ -18,6 +23,7 @@ export const DiscardSheet = ({controller, onDiscard}: DiscardSheetProps) => {
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
+      alternative={alternative}
       isDestructive
       onConfirm={onDiscard}
     />

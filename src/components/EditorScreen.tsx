@@ -14,6 +14,7 @@ import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Divider} from './Card';
+import type {SheetAction} from './ConfirmSheet';
 import {DiscardSheet} from './DiscardSheet';
 import {NavigationHeader} from './NavigationHeader';
 import {Screen} from './Screen';
@@ -22,6 +23,9 @@ interface EditorScreenProps {
   title: string;
   hasChanges: boolean;
   isSaveDisabled?: boolean;
+  /** A request that `onSave` did not start is running. */
+  isSending?: boolean;
+  discardAlternative?: SheetAction;
   /** On success, it leaves the screen with `useCloseEditor`. */
   onSave: () => Promise<void>;
   onDiscard?: () => void;
@@ -33,6 +37,8 @@ export const EditorScreen = ({
   title,
   hasChanges,
   isSaveDisabled,
+  isSending = false,
+  discardAlternative,
   onSave,
   onDiscard,
   children,
@@ -44,11 +50,15 @@ export const EditorScreen = ({
   // A ref is current before the next render, so a double tap saves once.
   const isSavingRef = useRef(false);
 
-  usePreventRemove(hasChanges, ({data: {action}}) =>
-    isCloseAfterSave(action)
-      ? navigation.dispatch(action)
-      : discardSheet.open(action),
-  );
+  const isLocked = isSaving || isSending;
+
+  usePreventRemove(hasChanges || isLocked, ({data: {action}}) => {
+    if (isCloseAfterSave(action)) {
+      navigation.dispatch(action);
+    } else if (!isLocked) {
+      discardSheet.open(action);
+    }
+  });
 
   const handleSave = async () => {
     if (isSavingRef.current || !navigation.isFocused()) {
@@ -71,7 +81,7 @@ export const EditorScreen = ({
 
   const cancelButton = (
     <AppPressable
-      disabled={isSaving}
+      disabled={isLocked}
       onPress={() => navigation.goBack()}
       style={styles.cancelButton}>
       <AppText color="textMuted" maxFontSizeMultiplier={1.3}>
@@ -90,7 +100,7 @@ export const EditorScreen = ({
           <Button
             label={t('common.save')}
             isCompact
-            isDisabled={isSaveDisabled || isSaving}
+            isDisabled={isSaveDisabled || isLocked}
             onPress={handleSave}
           />
         }
@@ -98,7 +108,11 @@ export const EditorScreen = ({
       />
       <Divider />
       {children}
-      <DiscardSheet controller={discardSheet} onDiscard={handleDiscard} />
+      <DiscardSheet
+        controller={discardSheet}
+        alternative={discardAlternative}
+        onDiscard={handleDiscard}
+      />
     </Screen>
   );
 };

@@ -65,7 +65,10 @@ export interface ResizeOptions {
 }
 
 export interface ImageResizer {
-  /** Resolves to the temporary URI of an upright JPEG without metadata. Never scales up. */
+  /**
+   * Resolves to the temporary URI of an upright JPEG without metadata, and never scales up.
+   * Deletes the picker's copy at `uri`, which can contain GPS tags.
+   */
   resizeToJpeg(uri: string, options: ResizeOptions): Promise<string>;
 }
 

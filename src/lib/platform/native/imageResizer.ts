@@ -1,6 +1,7 @@
 import NativeImageResizer from '@bam.tech/react-native-image-resizer';
 
 import type {ImageResizer} from '../types';
+import {deleteIfExists, toFilePath} from './files';
 
 export const imageResizer: ImageResizer = {
   async resizeToJpeg(uri, {maxSidePixels, quality}) {
@@ -15,6 +16,7 @@ export const imageResizer: ImageResizer = {
       /* keepMeta */ false,
       {mode: 'contain', onlyScaleDown: true},
     );
+    await deleteIfExists(toFilePath(uri));
     return resizedImage.uri;
   },
 };
