@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {
   pressButton,
@@ -103,6 +103,19 @@ describe('photo viewer', () => {
     await pressButton('Open photo 2');
 
     expect(screen.getByText('4 Jan 2024 · 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('goes back once when a photo is pulled down', async () => {
+    await renderDiary('ProjectDetail', {steps});
+    await pressButton('Open photo 1');
+    const [photo] = screen.getAllByLabelText('Knitting photo');
+
+    await act(async () => {
+      fireEvent(photo, 'verticalPull', {translateY: 200});
+      fireEvent(photo, 'verticalPull', {translateY: 220});
+    });
+
+    expect(screen.getByRole('button', {name: 'Add step'})).toBeOnTheScreen();
   });
 
   test('makes the visible photo the cover', async () => {
