@@ -40,6 +40,7 @@ import {type Colors, darkColors, lightColors} from '../styles/tokens';
 import {linking, navigationRef} from './linking';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
+import {useSignOutCount} from './useSignOutCount';
 
 interface RootNavigatorProps {
   /** Starts on Works, because the screen of the link that launched the app may be the one that crashed. */
@@ -71,6 +72,7 @@ export const RootNavigator = ({isLaunchLinkIgnored}: RootNavigatorProps) => {
   const isDarkTheme = useIsDarkTheme();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isEditor = useAppSelector(selectIsEditor);
+  const signOutCount = useSignOutCount();
 
   return (
     <NavigationContainer
@@ -81,26 +83,33 @@ export const RootNavigator = ({isLaunchLinkIgnored}: RootNavigatorProps) => {
       }
       theme={isDarkTheme ? DARK_THEME : LIGHT_THEME}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-        <Stack.Screen name="Knitter" component={KnitterScreen} />
-        <Stack.Screen
-          name="PopularProjects"
-          component={PopularProjectsScreen}
-        />
-        <Stack.Screen name="ArticleDetail" component={ArticleDetailScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
-        <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={FADE}
-        />
+        {/* A new key discards these screens, with the last user's searches and open photos. Signing in keeps them. */}
+        <Stack.Group navigationKey={String(signOutCount)}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+          <Stack.Screen name="Knitter" component={KnitterScreen} />
+          <Stack.Screen
+            name="PopularProjects"
+            component={PopularProjectsScreen}
+          />
+          <Stack.Screen name="ArticleDetail" component={ArticleDetailScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={FADE}
+          />
+        </Stack.Group>
 
         {/* Signing in or out removes the other branch's screens, which reveals the screen below them. */}
         {isSignedIn ? (
           <>
-            <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+            <Stack.Screen
+              name="ProfileSetup"
+              component={ProfileSetupScreen}
+              options={{gestureEnabled: false}}
+            />
             <Stack.Screen
               name="RejectedWrites"
               component={RejectedWritesScreen}

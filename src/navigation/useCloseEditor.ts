@@ -13,7 +13,9 @@ export const useCloseEditor = (): ((action?: NavigationAction) => void) => {
   const navigation = useNavigation();
 
   return (action = CommonActions.goBack()) => {
-    const markedAction = {...action, isAfterSave: true};
+    // Without `target`, the stack closes its top screen, which may no longer be the editor.
+    const target = navigation.getState()?.key;
+    const markedAction = {...action, target, isAfterSave: true};
     navigation.dispatch(markedAction);
   };
 };

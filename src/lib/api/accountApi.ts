@@ -1,7 +1,7 @@
 import {CURSOR_PAGINATION} from './baseApi';
 import {api, type BlockedUserPage, type ProjectCardPage} from './generated';
 
-const accountApi = api
+export const accountApi = api
   .enhanceEndpoints({
     endpoints: {
       listLikedProjects: {providesTags: ['Community', 'Likes']},

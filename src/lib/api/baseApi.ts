@@ -10,7 +10,7 @@ import omitBy from 'lodash/omitBy';
 
 import type {Platform} from '../platform/types';
 import {buildAuthHeaders, tokenRejected} from './authorization';
-import {type ApiError, createApiError} from './errors';
+import {type ApiError, createApiError, isUnauthorizedError} from './errors';
 import type {ErrorResponse} from './generated';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -57,7 +57,7 @@ const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
   }
 
   const error = parseError(result.error, result.meta?.response);
-  if (error.status === 401 && token) {
+  if (isUnauthorizedError(error) && token) {
     queryApi.dispatch(tokenRejected({token}));
   }
   return {error};

@@ -25,8 +25,17 @@ const isApiError = (error: unknown): error is ApiError =>
 export const toApiError = (error: unknown): ApiError =>
   isApiError(error) ? error : createApiError(null, 'unknown');
 
+/** Whether the API itself answered. A proxy in front of it sends no error envelope. */
+export const hasErrorEnvelope = (error: unknown): boolean => {
+  const {status, code} = toApiError(error);
+  return status !== null && code !== 'unknown';
+};
+
+export const isUnauthorizedError = (error: unknown): boolean =>
+  hasErrorEnvelope(error) && toApiError(error).status === 401;
+
 export const isNotFoundError = (error: unknown): boolean =>
-  toApiError(error).status === 404;
+  hasErrorEnvelope(error) && toApiError(error).status === 404;
 
 /** Whether the same request may succeed when it is repeated. */
 export const isServerUnavailableError = (error: unknown): boolean =>

@@ -98,6 +98,21 @@ export const removePhotoId = (
   return write;
 };
 
+/** Reverses `removePhotoId` for the write that creates the parent of `photoId`. */
+export const restorePhotoId = (
+  creation: RejectedWrite,
+  photoId: string,
+): RejectedWrite => {
+  if (creation.kind === 'createProject') {
+    return {...creation, fields: {...creation.fields, patternPhotoId: photoId}};
+  }
+  if (creation.kind === 'createStep') {
+    const photoIds = [...creation.fields.photoIds, photoId];
+    return {...creation, fields: {...creation.fields, photoIds}};
+  }
+  return creation;
+};
+
 /** Whether `write` needs the record that `creation` creates. */
 export const isDependentOn = (write: Write, creation: Write): boolean =>
   (creation.kind === 'createProject' &&
@@ -111,3 +126,28 @@ export const isParentDeletion = (
 ): boolean =>
   (write.kind === 'deleteProject' && write.projectId === photo.projectId) ||
   (write.kind === 'deleteStep' && write.stepId === photo.stepId);
+
+const isParentWrite = (write: Write, photo: PhotoReference): boolean =>
+  write.projectId === photo.projectId && getStepId(write) === photo.stepId;
+
+/** Whether `write` creates the parent of `photo`. */
+export const isParentCreation = (
+  write: Write,
+  photo: PhotoReference,
+): boolean =>
+  (write.kind === 'createProject' || write.kind === 'createStep') &&
+  isParentWrite(write, photo);
+
+/** Whether `write` deletes the parent of `photo`, or sets the parent's photos without it. */
+export const isPhotoRemoval = (
+  write: Write,
+  photo: PhotoReference,
+): boolean => {
+  const setsParentPhotos =
+    isParentWrite(write, photo) &&
+    'fields' in write &&
+    ('photoIds' in write.fields || 'patternPhotoId' in write.fields);
+  return setsParentPhotos
+    ? !listPhotoIds(write).includes(photo.photoId)
+    : isParentDeletion(write, photo);
+};

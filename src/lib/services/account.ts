@@ -1,5 +1,5 @@
 import {buildAuthHeaders} from '../api/authorization';
-import {toApiError} from '../api/errors';
+import {isUnauthorizedError, toApiError} from '../api/errors';
 import {api} from '../api/generated';
 import {getToday} from '../domain/dates';
 import type {RootState} from '../store/rootReducer';
@@ -15,7 +15,7 @@ export const deleteAccount =
 
     // A deletion whose response is late or lost shows as a 401, to this request or to another.
     const hasSessionEnded =
-      toApiError(error).status === 401 || !selectIsSignedIn(getState());
+      isUnauthorizedError(error) || !selectIsSignedIn(getState());
     if (!error || hasSessionEnded) {
       await dispatch(deleteLocalAccount(userId));
     }

@@ -7,6 +7,7 @@ import {
 import {advanceTime, startHeadlessApp} from '../../../dev/testing/HeadlessApp';
 import {selectDiaryEntries} from '../store/diarySelectors';
 import {writesEnqueued} from '../store/queueSlice';
+import {storedValueChanged} from '../store/storedValuesSlice';
 import {createStep, deleteProject} from './diaryWrites';
 import {commitAction} from './persistence';
 import {restoreSession} from './session';
@@ -91,6 +92,21 @@ test('the stored values of a batch change in the transaction of its writes', asy
     QUEUE_KEY,
     'v1/current-user/value/counter',
   ]);
+});
+
+test('a stored write is queued even if the key of its deleted value cannot be removed', async () => {
+  const projectId = await app.addProject();
+  await app.setOnline(false);
+  app.store.dispatch(storedValueChanged({name: 'counter', value: 12}));
+  jest
+    .spyOn(app.platform.storage, 'removeMany')
+    .mockRejectedValue(new Error('disk I/O error'));
+
+  await app.store.dispatch(
+    createStep(projectId, buildStepFields(), {storedValues: {counter: null}}),
+  );
+
+  expect(app.state.queue.pending).toHaveLength(1);
 });
 
 test('a deleted project leaves no storage key', async () => {

@@ -23,14 +23,17 @@ const prefetchPhotos = async (
   projects: Project[],
   {getState, extra: {platform}}: AppListener,
 ): Promise<void> => {
-  const urls = projects.flatMap(project =>
-    listPhotoUrls(platform.apiUrl, project),
-  );
-  if (urls.length > 0) {
+  const token = selectToken(getState());
+  for (const project of projects) {
     await platform.imageCache.prefetchImages(
-      urls,
-      buildAuthHeaders(selectToken(getState())),
+      listPhotoUrls(platform.apiUrl, project),
+      buildAuthHeaders(token),
     );
+    // A download cannot be aborted, so it can finish after sign-out has cleared the cache.
+    if (selectToken(getState()) !== token) {
+      await platform.imageCache.clearImages();
+      return;
+    }
   }
 };
 

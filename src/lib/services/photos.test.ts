@@ -1,6 +1,11 @@
 import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
 import {advanceTime, startHeadlessApp} from '../../../dev/testing/HeadlessApp';
-import {deleteStep, retryStepPhoto} from './diaryWrites';
+import {
+  deleteStep,
+  retryStepPhoto,
+  updateProject,
+  updateStep,
+} from './diaryWrites';
 
 const UPLOAD_PHOTO = 'POST /photos';
 
@@ -114,6 +119,67 @@ test('deleting a step discards its failed photo', async () => {
   await app.store.dispatch(deleteStep(app.getEntry(projectId).steps[0]));
 
   expect(app.state.queue.failedPhotos).toEqual([]);
+});
+
+test('a photo that was removed before its upload failed stays removed', async () => {
+  await app.setOnline(false);
+  await addStepWithFailingUpload(422);
+  await app.store.dispatch(
+    updateStep(app.getEntry(projectId).steps[0], {photoIds: []}),
+  );
+
+  await app.setOnline(true);
+
+  expect(app.state.queue).toMatchObject({pending: [], failedPhotos: []});
+});
+
+test('a pattern photo that was removed before its upload failed stays removed', async () => {
+  app.server.setHandler(UPLOAD_PHOTO, () => buildErrorResponse(422));
+  await app.setOnline(false);
+  await app.store.dispatch(updateProject(projectId, {patternPhotoId: photoId}));
+  await app.store.dispatch(updateProject(projectId, {patternPhotoId: null}));
+
+  await app.setOnline(true);
+
+  expect(app.state.queue).toMatchObject({pending: [], failedPhotos: []});
+});
+
+test('a failed photo is discarded after another device deleted its project', async () => {
+  await addStepWithFailingUpload(422);
+  app.diaryApi.projects.clear();
+
+  await app.restartProcess();
+
+  expect(app.state.queue.failedPhotos).toEqual([]);
+});
+
+test('a rejected step keeps the photo that failed before it', async () => {
+  app.diaryApi.projects.clear();
+
+  await addStepWithFailingUpload(422);
+
+  expect(app.state.queue.rejected).toMatchObject([
+    {fields: {photoIds: [photoId]}},
+  ]);
+});
+
+test('a rejected project keeps the pattern photo that failed before it', async () => {
+  app.server.setHandler(UPLOAD_PHOTO, () => buildErrorResponse(422));
+  app.server.setHandler('POST /projects', () => buildErrorResponse(422));
+
+  await app.addProject({patternPhotoId: photoId});
+
+  expect(app.state.queue.rejected).toMatchObject([
+    {fields: {patternPhotoId: photoId}},
+  ]);
+});
+
+test('an upload with a revoked token ends the session', async () => {
+  app.server.setHandler('GET /me', () => buildErrorResponse(401));
+
+  await addStepWithFailingUpload(401);
+
+  expect(app.state.session.user).toBeNull();
 });
 
 test("a rejected step's photo file survives a restart", async () => {

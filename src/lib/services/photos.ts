@@ -1,19 +1,27 @@
+import {isAnyOf} from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
 import {v4 as createUuid} from 'uuid';
 
-import {buildAuthHeaders, tokenRejected} from '../api/authorization';
+import {buildAuthHeaders} from '../api/authorization';
 import {createApiError} from '../api/errors';
+import {api} from '../api/generated';
 import type {PhotoFiles, ResizeOptions} from '../platform/types';
+import {selectOrphanedPhotoIds} from '../store/diarySelectors';
+import {projectsFetched, stepsFetched} from '../store/diarySlice';
 import {
   type LocalPhotosState,
   photoImported,
   selectLocalPhotoUri,
 } from '../store/localPhotosSlice';
-import {listReferencedPhotoIds} from '../store/queueSlice';
+import {
+  failedPhotosDiscarded,
+  listReferencedPhotoIds,
+} from '../store/queueSlice';
 import type {RootState} from '../store/rootReducer';
-import {selectStorageScope, selectToken} from '../store/sessionSlice';
+import {selectToken, selectUser} from '../store/sessionSlice';
 import {listDraftPhotoIds} from '../store/storedValuesSlice';
-import type {AppThunk} from '../store/types';
+import type {AppThunk, StartAppListening} from '../store/types';
+import {UNCACHED} from './requests';
 
 const UPLOAD_FORMAT: ResizeOptions = {maxSidePixels: 2048, quality: 0.8};
 const UPLOAD_TIMEOUT_MS = 90_000;
@@ -27,8 +35,13 @@ export const importPhoto =
       temporaryUri,
       UPLOAD_FORMAT,
     );
+    const user = selectUser(getState());
+    if (!user) {
+      throw new Error(`the session ended before photo ${photoId} was saved`);
+    }
+
     const uri = await platform.photoFiles.saveFile(
-      selectStorageScope(getState()),
+      user.id,
       photoId,
       resizedUri,
     );
@@ -57,8 +70,9 @@ export const uploadPhoto =
       })
       .catch(() => Promise.reject(createApiError(null, 'network')));
 
+    // A status alone may be a proxy's. This request ends the session if the API refuses the token.
     if (status === 401) {
-      dispatch(tokenRejected({token}));
+      await dispatch(api.endpoints.getProfile.initiate(undefined, UNCACHED));
     }
     // Any other 2xx status comes from something between the device and the server.
     if (status !== 201) {
@@ -85,4 +99,19 @@ export const loadLocalPhotos = async (
     unreferencedIds.map(photoId => photoFiles.deleteFile(userId, photoId)),
   );
   return referencedPhotos;
+};
+
+/** Discards the failed photos of a record that another device deleted, so sign-out stops warning about them. */
+export const registerFailedPhotoCleanup = (
+  startListening: StartAppListening,
+): void => {
+  startListening({
+    matcher: isAnyOf(projectsFetched, stepsFetched),
+    effect: (_action, {dispatch, getState}) => {
+      const photoIds = selectOrphanedPhotoIds(getState());
+      if (photoIds.length > 0) {
+        dispatch(failedPhotosDiscarded(photoIds));
+      }
+    },
+  });
 };

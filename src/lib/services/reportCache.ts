@@ -1,10 +1,11 @@
 // Reports quote the diary's titles and photos in the user's language, so their copies follow both.
+import noop from 'lodash/noop';
+
 import {baseApi} from '../api/baseApi';
 import {REPORT_COPY_PREFIX} from '../api/reportsApi';
 import {selectServerEntries} from '../store/diarySlice';
 import {listDocumentNames, writeDocuments} from '../store/documentStorage';
 import {CACHE_PREFIX} from '../store/persistedState';
-import {writeConfirmed} from '../store/queueSlice';
 import {type RootState, sessionStarted} from '../store/rootReducer';
 import {selectStorageScope, selectUser} from '../store/sessionSlice';
 import {appForegrounded} from '../store/syncSlice';
@@ -39,7 +40,6 @@ export const registerReportCacheListeners = (
   startListening({
     predicate: (action, state, previousState) =>
       appForegrounded.match(action) ||
-      writeConfirmed.match(action) ||
       selectUser(state)?.locale !== selectUser(previousState)?.locale,
     effect: (_action, {dispatch}) => {
       dispatch(baseApi.util.invalidateTags(['Reports']));
@@ -49,6 +49,7 @@ export const registerReportCacheListeners = (
   startListening({
     predicate: (action, state, previousState) =>
       !sessionStarted.match(action) && wasProjectDeleted(state, previousState),
-    effect: (_action, listener) => deleteOfflineCopies(listener),
+    // `registerPersistence` reports a failing storage.
+    effect: (_action, listener) => deleteOfflineCopies(listener).catch(noop),
   });
 };

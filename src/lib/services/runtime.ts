@@ -14,6 +14,7 @@ import type {AppDispatch, Services} from '../store/types';
 import {registerNotificationListeners} from './notifications';
 import {registerPersistence} from './persistence';
 import {registerPhotoPrefetch} from './photoPrefetch';
+import {registerFailedPhotoCleanup} from './photos';
 import {registerReportCacheListeners} from './reportCache';
 import {registerCounterCleanup} from './rowCounter';
 import {registerSessionListeners, restoreSession} from './session';
@@ -62,6 +63,7 @@ export const createRuntime = (platform: Platform) => {
     registerSessionListeners(listeners.startListening);
     registerSyncLoop(listeners.startListening);
     registerPhotoPrefetch(listeners.startListening);
+    registerFailedPhotoCleanup(listeners.startListening);
     registerNotificationListeners(listeners.startListening);
     registerReportCacheListeners(listeners.startListening);
     registerCounterCleanup(listeners.startListening);

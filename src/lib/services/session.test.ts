@@ -6,6 +6,9 @@ import {signOut} from './session';
 
 const OTHER_USER = buildUser({id: 'other-user'});
 
+const delay = (milliseconds, value) =>
+  new Promise(resolve => setTimeout(resolve, milliseconds, value));
+
 let app;
 
 beforeEach(async () => {
@@ -52,10 +55,30 @@ describe('signing out', () => {
     const expectedToken = app.state.session.token;
 
     await app.store.dispatch(signOut());
+    await advanceTime();
 
     expect(app.server.listRequests('DELETE /auth/session')).toMatchObject([
       {token: expectedToken},
     ]);
+  });
+
+  test('does not wait for the server', async () => {
+    app.server.setHandler('DELETE /auth/session', () => new Promise(() => {}));
+
+    await app.store.dispatch(signOut());
+
+    expect(app.state.session.user).toBeNull();
+  });
+
+  test('recovers from an unreadable keychain', async () => {
+    jest
+      .spyOn(app.platform.keychain, 'getCredentials')
+      .mockRejectedValue(new Error('decryption failed'));
+    await app.restartProcess();
+
+    await app.store.dispatch(signOut());
+
+    expect(app.state.session.status).toBe('ready');
   });
 
   test('clears the keychain while offline', async () => {
@@ -93,6 +116,33 @@ describe('signing out', () => {
     expect(app.platform.imageCache.urls.size).toBe(0);
   });
 
+  test('keeps no photo whose prefetch finishes afterwards', async () => {
+    const {imageCache} = app.platform;
+    jest.spyOn(imageCache, 'prefetchImages').mockImplementation(async urls => {
+      await delay(5000);
+      urls.forEach(url => imageCache.urls.add(url));
+    });
+    app.diaryApi.projects.set('hat', buildProject({patternPhotoId: 'chart'}));
+    await app.restartProcess();
+
+    await app.store.dispatch(signOut());
+    await advanceTime(5000);
+
+    expect(imageCache.urls.size).toBe(0);
+  });
+
+  test('keeps no photo whose import finishes afterwards', async () => {
+    jest
+      .spyOn(app.platform.imageResizer, 'resizeToJpeg')
+      .mockImplementation(uri => delay(5000, uri));
+    app.importPhoto().catch(() => {});
+
+    await app.store.dispatch(signOut());
+    await advanceTime(5000);
+
+    expect(await app.platform.photoFiles.storage.getAllKeys()).toEqual([]);
+  });
+
   test('aborts the upload in flight', async () => {
     const uploadFile = jest
       .spyOn(app.platform.photoUploader, 'uploadFile')
@@ -105,10 +155,7 @@ describe('signing out', () => {
   });
 
   test('keeps a late response from reaching the next user', async () => {
-    app.server.setHandler(
-      'POST /projects',
-      () => new Promise(resolve => setTimeout(resolve, 5000, buildProject())),
-    );
+    app.server.setHandler('POST /projects', () => delay(5000, buildProject()));
     await app.addProject();
     await app.store.dispatch(signOut());
     await app.signIn(OTHER_USER);
@@ -117,6 +164,15 @@ describe('signing out', () => {
 
     expect(selectOwnProjects(app.state)).toEqual([]);
   });
+});
+
+test('signing in to an unreadable stored diary reports a storage error', async () => {
+  await app.store.dispatch(signOut());
+  app.platform.storage.values.set('v1/current-user/queue', '1:{"pending":[');
+
+  await app.signIn();
+
+  expect(app.state.session.status).toBe('storageError');
 });
 
 test('a token that survived a reinstall is discarded', async () => {

@@ -1,10 +1,15 @@
 import {isAnyOf} from '@reduxjs/toolkit';
+import noop from 'lodash/noop';
 
-import {tokenRejected} from '../api/authorization';
+import {buildAuthHeaders, tokenRejected} from '../api/authorization';
 import {api, type SessionResponse} from '../api/generated';
 import {getDeviceLanguage} from '../i18n/createI18n';
 import type {Credentials, Platform} from '../platform/types';
-import {deleteAllDocuments, writeDocuments} from '../store/documentStorage';
+import {
+  deleteAllDocuments,
+  listDocumentNames,
+  writeDocuments,
+} from '../store/documentStorage';
 import {readPersistedState} from '../store/persistedState';
 import {sessionStarted} from '../store/rootReducer';
 import {
@@ -55,18 +60,29 @@ const endSession =
   async (dispatch, _getState, {platform}) => {
     await platform.keychain.clearCredentials();
     await dispatch(startSession(null));
-    await platform.imageCache.clearImages();
   };
+
+/** Discards credentials without a stored user: the iOS keychain survives a reinstall, and storage does not. */
+const readCredentials = async ({
+  keychain,
+  storage,
+}: Platform): Promise<Credentials | null> => {
+  const credentials = await keychain.getCredentials();
+  if (
+    credentials &&
+    !(await listDocumentNames(storage, credentials.userId)).includes('user')
+  ) {
+    await keychain.clearCredentials();
+    return null;
+  }
+  return credentials;
+};
 
 export const restoreSession =
   (): AppThunk =>
   async (dispatch, _getState, {platform}) => {
     try {
-      // The iOS keychain survives a reinstall, which empties the storage.
-      if ((await platform.storage.getAllKeys()).length === 0) {
-        await platform.keychain.clearCredentials();
-      }
-      await dispatch(startSession(await platform.keychain.getCredentials()));
+      await dispatch(startSession(await readCredentials(platform)));
     } catch {
       dispatch(sessionRestoreFailed());
     }
@@ -84,9 +100,7 @@ export const signIn =
   (session: SessionResponse): AppThunk =>
   async (dispatch, _getState, {platform}) => {
     await storeSession(platform, session);
-    await dispatch(
-      startSession({userId: session.user.id, token: session.token}),
-    );
+    await dispatch(restoreSession());
   };
 
 /** Ends the session and deletes everything that the device holds for `userId`. Sends no request. */
@@ -101,18 +115,33 @@ export const deleteLocalAccount =
       await platform.photoFiles.deleteAllFiles(userId);
     }
     await platform.sharing.deleteSharedFiles();
+    await platform.imageCache.clearImages();
   };
 
-/** Revokes the token if the server is reachable, and signs out on the device in any case. */
+/** Bypasses RTK Query, which sends only the current session's token. */
+const revokeToken = (platform: Platform, token: string): Promise<Response> =>
+  platform.fetch(
+    new Request(`${platform.apiUrl}/auth/session`, {
+      method: 'DELETE',
+      headers: buildAuthHeaders(token),
+    }),
+  );
+
+/** Signs out on the device at once, and revokes the token in the background if the server is reachable. */
 export const signOut =
   (): AppThunk =>
   async (dispatch, getState, {platform}) => {
-    // The keychain names the user even if their stored state is unreadable.
-    const credentials = await platform.keychain.getCredentials();
-    if (selectToken(getState()) && selectIsOnline(getState())) {
-      await dispatch(api.endpoints.deleteSession.initiate());
-    }
+    const {user, token} = getState().session;
+    // After a storage error only the keychain names the user, and it may be what is unreadable.
+    const credentials =
+      user && token
+        ? {userId: user.id, token}
+        : await platform.keychain.getCredentials().catch(() => null);
+
     await dispatch(deleteLocalAccount(credentials?.userId));
+    if (credentials) {
+      revokeToken(platform, credentials.token).catch(noop);
+    }
   };
 
 /** Fetches the profile, whose role can change on the server, and reports a changed time zone. */
@@ -146,6 +175,7 @@ export const registerSessionListeners = (
       unsubscribe();
       await dispatch(endSession()).finally(subscribe);
       dispatch(toastShown(extra.i18n.t('auth.sessionEnded')));
+      await extra.platform.imageCache.clearImages();
     },
   });
 

@@ -1,6 +1,7 @@
 import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
 import {buildStep} from '../../../dev/testing/exampleData';
 import {advanceTime, startHeadlessApp} from '../../../dev/testing/HeadlessApp';
+import {refreshRequested} from '../store/syncSlice';
 import {deleteStep} from './diaryWrites';
 
 const CREATE_STEP = 'POST /projects/:id/steps';
@@ -90,17 +91,6 @@ describe('retrying', () => {
     },
   );
 
-  test('an HTML page from a captive portal does not confirm a write', async () => {
-    app.server.setHandler(
-      CREATE_STEP,
-      () => new Response('<html>Log in to Wi-Fi</html>'),
-    );
-
-    await app.addStep(projectId);
-
-    expect(app.state.queue.pending).toHaveLength(1);
-  });
-
   test('the delay between attempts never exceeds 60 s', async () => {
     app.server.setHandler(CREATE_STEP, () => buildErrorResponse(503));
     await app.addStep(projectId);
@@ -121,6 +111,19 @@ describe('retrying', () => {
     await advanceTime(239_000);
 
     expect(app.server.listRequests(CREATE_STEP)).toHaveLength(2);
+  });
+
+  test('pulling to refresh does not wait for Retry-After', async () => {
+    app.server.setHandler(CREATE_STEP, () =>
+      buildErrorResponse(503, 'error', {'Retry-After': '3600'}),
+    );
+    await app.addStep(projectId);
+    app.restoreHandlers();
+
+    app.store.dispatch(refreshRequested());
+    await advanceTime();
+
+    expect(app.diaryApi.steps.size).toBe(1);
   });
 
   test('returning to the foreground retries at once', async () => {

@@ -46,11 +46,11 @@ const waitBeforeRetry = (
 ): Promise<unknown> => {
   const {retryAfterMs} = toApiError(error);
   return retryAfterMs
-    ? listener.delay(retryAfterMs)
+    ? listener.condition(refreshRequested.match, retryAfterMs)
     : listener.condition(isRetryTrigger, getBackoffMs(failureCount));
 };
 
-/** Ends when `listener` is cancelled: `pause`, `condition` and `delay` then throw. */
+/** Ends when `listener` is cancelled: `pause` and `condition` then throw. */
 const runSyncLoop = async (listener: AppListener): Promise<void> => {
   const {dispatch, getState, pause} = listener;
   const {persistor} = listener.extra;
@@ -87,10 +87,10 @@ export const registerSyncLoop = (startListening: StartAppListening): void => {
   });
 
   startListening({
-    actionCreator: writeConfirmed,
+    matcher: isAnyOf(writeConfirmed, writeRejected),
     effect: (_action, {dispatch, getState}) => {
       if (selectPendingWrites(getState()).length === 0) {
-        dispatch(api.util.invalidateTags(['Community']));
+        dispatch(api.util.invalidateTags(['Community', 'Reports']));
       }
     },
   });

@@ -2,7 +2,12 @@
 // and rejects if it should be retried.
 import {createSelector, type UnknownAction} from '@reduxjs/toolkit';
 
-import {isNotFoundError, toApiError} from '../api/errors';
+import {
+  createApiError,
+  hasErrorEnvelope,
+  isNotFoundError,
+  toApiError,
+} from '../api/errors';
 import {api} from '../api/generated';
 import type {Project} from '../domain/diary';
 import {
@@ -32,14 +37,20 @@ import {sendWriteRequest} from './writeRequests';
 
 export type SyncTask = (listener: AppListener) => Promise<UnknownAction>;
 
+const checkServerHealth = async ({dispatch}: AppListener): Promise<boolean> =>
+  (await dispatch(api.endpoints.getHealth.initiate(undefined, UNCACHED)))
+    .isSuccess;
+
 const createWriteTask =
   (write: PendingWrite<RecordWrite>): SyncTask =>
-  async ({dispatch}) => {
+  async listener => {
     try {
-      return writeConfirmed({
-        write,
-        ...(await dispatch(sendWriteRequest(write))),
-      });
+      const records = await listener.dispatch(sendWriteRequest(write));
+      // A redirect can turn a POST into a GET, which succeeds and saves nothing.
+      if (!records.project && write.kind !== 'deleteProject') {
+        throw createApiError(null, 'network');
+      }
+      return writeConfirmed({write, ...records});
     } catch (caughtError) {
       const error = toApiError(caughtError);
       const isDeletion =
@@ -47,16 +58,16 @@ const createWriteTask =
       if (isDeletion && isNotFoundError(error)) {
         return writeConfirmed({write});
       }
-      if (isWriteRejection(error)) {
+      // A proxy that refuses the health check too says nothing about this write.
+      if (
+        isWriteRejection(error) &&
+        (hasErrorEnvelope(error) || (await checkServerHealth(listener)))
+      ) {
         return writeRejected({write, errorCode: error.code});
       }
       throw error;
     }
   };
-
-const checkServerHealth = async ({dispatch}: AppListener): Promise<boolean> =>
-  (await dispatch(api.endpoints.getHealth.initiate(undefined, UNCACHED)))
-    .isSuccess;
 
 const createUploadTask =
   (write: PendingWrite<UploadWrite>): SyncTask =>
@@ -66,16 +77,15 @@ const createUploadTask =
       return writeConfirmed({write});
     } catch (caughtError) {
       const error = toApiError(caughtError);
-      if (isUploadRejection(error)) {
+      // An attempt counts only if the server answers, so a photo never fails for being offline.
+      if (error.status === 401 || !(await checkServerHealth(listener))) {
+        throw error;
+      }
+      const isLastAttempt = write.failureCount + 1 >= MAX_UPLOAD_ATTEMPT_COUNT;
+      if (isLastAttempt || isUploadRejection(error)) {
         return photoFailed(write);
       }
-      // An attempt counts only if the server answers, so a photo never fails for being offline.
-      if (error.status !== 401 && (await checkServerHealth(listener))) {
-        if (write.failureCount + 1 >= MAX_UPLOAD_ATTEMPT_COUNT) {
-          return photoFailed(write);
-        }
-        listener.dispatch(uploadAttemptFailed(write.id));
-      }
+      listener.dispatch(uploadAttemptFailed(write.id));
       throw error;
     }
   };

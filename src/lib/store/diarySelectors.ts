@@ -75,6 +75,15 @@ export const selectFailedPhotoIds = createSelector(
       .map(({photoId}) => photoId),
 );
 
+/** The failed photos whose project or step no longer exists. */
+export const selectOrphanedPhotoIds = (state: RootState): string[] =>
+  selectFailedPhotos(state)
+    .filter(({projectId, stepId}) => {
+      const entry = selectDiaryEntry(state, projectId);
+      return stepId ? !entry?.steps.some(({id}) => id === stepId) : !entry;
+    })
+    .map(({photoId}) => photoId);
+
 /** Whether signing out could delete something that exists only on this device. */
 export const selectHasDeviceOnlyData = (state: RootState): boolean =>
   selectSessionStatus(state) === 'storageError' ||

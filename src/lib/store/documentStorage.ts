@@ -1,6 +1,7 @@
 // JSON documents in key-value storage, under `v1/<scope>/<name>`.
 // A long document continues in the keys `<key>#1`, `<key>#2`...; the first value starts with
 // `<chunk count>:`. No value then approaches Android's limit of 2 MB per row.
+import noop from 'lodash/noop';
 import range from 'lodash/range';
 
 import type {KeyValueStorage} from '../platform/types';
@@ -92,6 +93,18 @@ export const readDocuments = async (
   return documents;
 };
 
+const removeDocumentKeys = async (
+  storage: KeyValueStorage,
+  scope: string,
+  names: string[],
+): Promise<void> => {
+  const documentKeys = new Set(names.map(name => getScopePrefix(scope) + name));
+  const keys = await listKeys(storage, scope);
+  await storage.removeMany(
+    keys.filter(key => documentKeys.has(getDocumentKey(key))),
+  );
+};
+
 /** Writes `documents` in one transaction. A deletion is written as null, then its keys are removed. */
 export const writeDocuments = async (
   storage: KeyValueStorage,
@@ -106,14 +119,10 @@ export const writeDocuments = async (
     ),
   );
 
-  const deletedKeys = new Set(
-    names.filter(name => documents[name] === null).map(name => prefix + name),
-  );
-  if (deletedKeys.size > 0) {
-    const keys = await listKeys(storage, scope);
-    await storage.removeMany(
-      keys.filter(key => deletedKeys.has(getDocumentKey(key))),
-    );
+  const deletedNames = names.filter(name => documents[name] === null);
+  if (deletedNames.length > 0) {
+    // The transaction has committed, and a remaining null reads as absent.
+    await removeDocumentKeys(storage, scope, deletedNames).catch(noop);
   }
 };
 

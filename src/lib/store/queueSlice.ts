@@ -5,12 +5,15 @@ import {v4 as createUuid} from 'uuid';
 import type {Project, Step} from '../domain/diary';
 import {
   isDependentOn,
+  isParentCreation,
   isParentDeletion,
+  isPhotoRemoval,
   listPhotoIds,
   type PendingWrite,
   type PhotoReference,
   type RejectedWrite,
   removePhotoId,
+  restorePhotoId,
   type UploadWrite,
   type Write,
 } from '../domain/writes';
@@ -48,6 +51,17 @@ const toPendingWrite = (write: Write): PendingWrite => ({
   createdAt: new Date().toISOString(),
   failureCount: 0,
 });
+
+/** A record that is never created cannot show its failed photos, so they return to `write`. */
+const addRejectedWrite = (state: QueueState, write: RejectedWrite): void => {
+  const [ownPhotos, otherPhotos] = partition(state.failedPhotos, photo =>
+    isParentCreation(write, photo),
+  );
+  state.failedPhotos = otherPhotos;
+  state.rejected.push(
+    ownPhotos.map(({photoId}) => photoId).reduce(restorePhotoId, write),
+  );
+};
 
 export const queueSlice = createSlice({
   name: 'queue',
@@ -91,7 +105,7 @@ export const queueSlice = createSlice({
         for (const write of droppedWrites) {
           // The write that attaches a photo keeps its id, and so its file.
           if (write.kind !== 'uploadPhoto') {
-            state.rejected.push({...write, errorCode: payload.errorCode});
+            addRejectedWrite(state, {...write, errorCode: payload.errorCode});
           }
         }
       },
@@ -115,12 +129,20 @@ export const queueSlice = createSlice({
     photoFailed: create.reducer(
       (state, {payload: upload}: PayloadAction<PendingWrite<UploadWrite>>) => {
         const {photoId, projectId, stepId} = upload;
+        if (!state.pending.some(write => isPhotoRemoval(write, upload))) {
+          state.failedPhotos.push({photoId, projectId, stepId});
+        }
         state.pending = state.pending
           .filter(({id}) => id !== upload.id)
           .map(write => removePhotoId(write, photoId));
-        if (!state.pending.some(write => isParentDeletion(write, upload))) {
-          state.failedPhotos.push({photoId, projectId, stepId});
-        }
+      },
+    ),
+
+    failedPhotosDiscarded: create.reducer(
+      (state, {payload: photoIds}: PayloadAction<string[]>) => {
+        state.failedPhotos = state.failedPhotos.filter(
+          ({photoId}) => !photoIds.includes(photoId),
+        );
       },
     ),
   }),
@@ -141,6 +163,7 @@ export const listReferencedPhotoIds = (queue: QueueState): string[] => [
 ];
 
 export const {
+  failedPhotosDiscarded,
   photoFailed,
   rejectedWriteDiscarded,
   uploadAttemptFailed,

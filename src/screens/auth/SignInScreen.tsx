@@ -69,7 +69,7 @@ export const SignInScreen = ({
           ? t('auth.invalidEmail')
           : getErrorMessage(error),
       });
-    } else {
+    } else if (navigation.isFocused()) {
       navigation.navigate('CodeEntry', {email});
     }
   });
@@ -109,7 +109,8 @@ export const SignInScreen = ({
           autoCorrect={false}
           inputMode="email"
           returnKeyType="send"
-          onSubmitEditing={() => handleSend()}
+          // A second request would invalidate the code in the first mail.
+          onSubmitEditing={isLoading ? undefined : () => handleSend()}
         />
         <View style={styles.actions}>
           <Button

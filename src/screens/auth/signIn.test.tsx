@@ -93,6 +93,30 @@ describe('email', () => {
     expect(await screen.findByText('Check your email')).toBeOnTheScreen();
   });
 
+  test('is sent once when Enter is pressed during the request', async () => {
+    const {user, server} = await renderSignIn({
+      'POST /auth/code': () => new Promise(() => {}),
+    });
+    await submitEmail(user);
+
+    await user.type(screen.getByLabelText('Email'), '', {submitEditing: true});
+
+    expect(server.listRequests('POST /auth/code')).toHaveLength(1);
+  });
+
+  test('does not open the code screen after Sign-in was closed', async () => {
+    let sendResponse;
+    const {user} = await renderSignIn({
+      'POST /auth/code': () => new Promise(resolve => (sendResponse = resolve)),
+    });
+    await submitEmail(user);
+    await user.press(screen.getByRole('button', {name: 'Close'}));
+
+    await act(async () => sendResponse());
+
+    expect(screen.queryByText('Check your email')).not.toBeOnTheScreen();
+  });
+
   test('past the rate limit gets the waiting time', async () => {
     const {user} = await renderSignIn({
       'POST /auth/code': () =>
