@@ -24,6 +24,10 @@ scene('Sign-in', async ({phone, page, t, captureScreen}) => {
   await page.route('/auth/verify', fulfillWithError(401, 'code_incorrect'));
   await phone.fillField(t('auth.code.label'), '481516');
   await captureScreen('auth-code-incorrect');
+
+  await page.route('/auth/verify', route => route.abort());
+  await phone.fillField(t('auth.code.label'), '481516');
+  await captureScreen('auth-code-unreachable');
 });
 
 scene(
@@ -70,6 +74,9 @@ scene('Unreadable storage', async ({phone, page, t, captureScreen}) => {
   await page.goto('/');
   await phone.getByText(t('auth.storageError.title')).waitFor();
   await captureScreen('app-storage-error');
+
+  await phone.pressButton(t('auth.storageError.signOut'));
+  await captureScreen('auth-sign-out-unsynced');
 });
 
 scene('Rendering error', async ({phone, page, server, t, captureScreen}) => {

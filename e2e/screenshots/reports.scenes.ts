@@ -109,9 +109,6 @@ reportScene(
   'Report history',
   async ({account, phone, page, t, captureScreen}) => {
     await phone.launchApp(account);
-    await phone.openTab(t('common.tabs.Me'));
-    await captureScreen('reports-card');
-
     await openHistory(phone, t);
     await captureScreen('reports-history');
 

@@ -19,6 +19,8 @@ export const ProfileFields = ({form, picker, setAvatar}: ProfileForm) => {
   const styles = useStyles();
   const profile = form.watch();
   const hasAvatar = profile.avatarPhotoId !== null;
+  const {isSubmitting, dirtyFields} = form.formState;
+  const isUploading = hasAvatar && isSubmitting && dirtyFields.avatarPhotoId;
 
   return (
     <>
@@ -28,7 +30,7 @@ export const ProfileFields = ({form, picker, setAvatar}: ProfileForm) => {
         <View>
           <Avatar user={profile} size={112} />
           <View style={styles.cameraBadge}>
-            {picker.importCount > 0 ? (
+            {picker.importCount > 0 || isUploading ? (
               <Spinner color="onPrimary" />
             ) : (
               <Icon icon={faCamera} size={15} color="onPrimary" />

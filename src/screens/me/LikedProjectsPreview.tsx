@@ -1,5 +1,4 @@
 import {faHeart} from '@fortawesome/free-solid-svg-icons/faHeart';
-import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {useNavigation} from '@react-navigation/native';
 import range from 'lodash/range';
 import {useTranslation} from 'react-i18next';
@@ -19,6 +18,7 @@ import {useOfflineCopy} from '../../lib/hooks/useOfflineCopy';
 import {useOpenTab} from '../../navigation/useOpenTab';
 import {radii, spacing} from '../../styles/tokens';
 import {LIKED_PROJECTS_COPY_NAME} from './LikedProjectsScreen';
+import {RetryCard} from './RetryCard';
 
 interface CoverRowProps {
   projects: ProjectCard[];
@@ -52,7 +52,7 @@ const CoverRow = ({projects}: CoverRowProps) => {
 
   if (projects.length === 0) {
     return (
-      <Card style={styles.notice}>
+      <Card>
         <ListRow
           leading={<IconTile icon={faHeart} />}
           title={t('me.liked.empty.title')}
@@ -113,15 +113,7 @@ export const LikedProjectsPreview = () => {
       {projects && <CoverRow projects={projects} />}
       {!projects && !hasFailed && <CoverRowSkeleton />}
       {hasFailed && (
-        <Card style={styles.notice}>
-          <ListRow
-            leading={<IconTile icon={faRotateRight} />}
-            title={t('common.loadError.title')}
-            subtitle={t('me.liked.retry')}
-            trailing={null}
-            onPress={refetch}
-          />
-        </Card>
+        <RetryCard title={t('common.loadError.title')} onRetry={refetch} />
       )}
     </View>
   );
@@ -131,5 +123,4 @@ const styles = StyleSheet.create({
   section: {gap: spacing.medium, marginTop: spacing.tiny},
   covers: {flexDirection: 'row', gap: COVER_GAP},
   cover: {borderRadius: radii.field},
-  notice: {paddingVertical: spacing.tiny},
 });

@@ -59,7 +59,7 @@ test('no counts are shown while the diary has never synced', async () => {
   platform.device.setOnline(false);
 
   await launchApp(platform, {initialRoute: 'Me'});
-  await screen.findByText('Tap to try again');
+  await screen.findByText("Can't load right now");
 
   expect(screen.queryByText('Projects')).not.toBeOnTheScreen();
 });
@@ -100,12 +100,12 @@ test('the preview says so when nothing is liked', async () => {
 
 test('the preview loads on retry after a failure', async () => {
   const {user, server} = await renderMe();
-  const retryHint = await screen.findByText('Tap to try again');
+  const errorTitle = await screen.findByText("Can't load right now");
   server.setHandler('GET /me/likes', () =>
     buildPage([buildProjectCard({title: 'Moss Cowl'})]),
   );
 
-  await user.press(retryHint);
+  await user.press(errorTitle);
 
   expect(await screen.findByLabelText('Moss Cowl')).toBeOnTheScreen();
 });

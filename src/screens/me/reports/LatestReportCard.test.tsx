@@ -87,3 +87,13 @@ test('stops inviting after the user refuses', async () => {
 
   expect(invitation).not.toBeOnTheScreen();
 });
+
+test('loads on retry after a failure', async () => {
+  const {user, server} = await renderMe([], {handlers: {}});
+  const errorTitle = await screen.findByText("Can't load your weekly report");
+  server.setHandler('GET /reports', () => buildReportPage([buildReport()]));
+
+  await user.press(errorTitle);
+
+  expect(await screen.findByText('Open report')).toBeOnTheScreen();
+});

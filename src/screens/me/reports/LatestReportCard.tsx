@@ -1,11 +1,10 @@
-import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {Banner} from '../../../components/Banner';
 import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
 import {radii, spacing} from '../../../styles/tokens';
+import {RetryCard} from '../RetryCard';
 import {NotificationInvitation} from './NotificationInvitation';
 import {ReportTeaser, TEASER_HEIGHT} from './ReportTeaser';
 import {useReportHistory} from './useReportHistory';
@@ -41,12 +40,7 @@ export const LatestReportCard = () => {
 
   if (hasFailed) {
     return (
-      <Banner
-        icon={faTriangleExclamation}
-        message={t('reports.card.loadFailed')}
-        detail={t('common.retry')}
-        onPress={query.refetch}
-      />
+      <RetryCard title={t('reports.card.loadFailed')} onRetry={query.refetch} />
     );
   }
   if (!reports) {

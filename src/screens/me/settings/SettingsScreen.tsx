@@ -48,7 +48,7 @@ export const SettingsScreen = ({navigation}: RootScreenProps<'Settings'>) => {
           <ListRow
             icon={faEnvelope}
             title={t('auth.email')}
-            value={user.email}
+            subtitle={user.email}
           />
         </SettingsSection>
 
