@@ -16,6 +16,7 @@ from purlbook.models import Article, Photo, Project, Step, User
 from purlbook.models.enums import Role
 from purlbook.photos.images import process_image
 from purlbook.rate_limits import RateLimit, consume_rate_limit
+from purlbook.user_locks import prevent_user_deletion
 from purlbook.visibility import is_project_visible_to
 
 UPLOAD_LIMIT = RateLimit("uploads per user", max_count=300, window=timedelta(hours=1))
@@ -26,6 +27,8 @@ IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 def store_photo(owner: User, photo_id: UUID, data: bytes) -> Photo:
     image = IMAGE_EXECUTOR.submit(process_image, data).result()
+    # Files saved for an account that is being deleted would outlast it.
+    prevent_user_deletion(owner)
     storage_key = secrets.token_hex(16)
     photo_storage = get_dependencies().photo_storage
     photo_storage.save_variants(storage_key, image.variants)

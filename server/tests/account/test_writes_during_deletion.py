@@ -11,7 +11,7 @@ from purlbook.database import db
 from purlbook.likes.service import like_project
 from purlbook.user_locks import lock_user
 from tests.support.locks import wait_until_blocked
-from tests.support.requests import post_project
+from tests.support.requests import post_photo, post_project
 from tests.support.responses import get_error
 
 UNAUTHORIZED = (401, "unauthorized")
@@ -60,6 +60,12 @@ def test_flag_of_a_liked_project_does_not_deadlock(owner, owner_client, other_us
     response = send_during_deletion(owner, lambda: owner_client.post("/flags", json=body))
 
     assert get_error(response) == UNAUTHORIZED
+
+
+def test_upload_leaves_no_file(owner, owner_client, list_media_files):
+    send_during_deletion(owner, lambda: post_photo(owner_client))
+
+    assert list_media_files() == []
 
 
 def test_article_cannot_take_a_photo_that_is_being_deleted(editor, editor_client):
