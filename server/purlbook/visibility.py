@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, exists, true
 
 from purlbook.models import Block, Flag, Project, User
 from purlbook.models.enums import Role, Visibility
+from purlbook.models.flag import IS_FLAG_OPEN
 
 
 def is_project_public() -> ColumnElement[bool]:
@@ -40,6 +41,6 @@ def is_project_visible_to(viewer: User | None) -> ColumnElement[bool]:
 
     condition |= Project.owner_id == viewer.id
     if viewer.role == Role.EDITOR:
-        has_open_flag = exists().where(Flag.project_id == Project.id, Flag.resolved_at.is_(None))
+        has_open_flag = exists().where(Flag.project_id == Project.id, IS_FLAG_OPEN)
         condition |= is_project_public() & has_open_flag
     return condition

@@ -5,7 +5,6 @@ from collections.abc import Callable, Sequence
 from datetime import datetime
 from types import GenericAlias
 from typing import Any, TypeVar, TypeVarTuple
-from uuid import UUID
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
@@ -19,8 +18,6 @@ from purlbook.errors import InvalidRequestError
 RowT = TypeVar("RowT")
 ColumnTs = TypeVarTuple("ColumnTs")
 SortColumn = InstrumentedAttribute[Any] | ColumnElement[Any]
-
-TIMESTAMP_SORT_KEY: TypeAdapter[tuple[object, ...]] = TypeAdapter(tuple[UtcTimestamp, UUID])
 
 
 class PageQuery(ApiModel):

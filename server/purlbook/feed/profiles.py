@@ -4,11 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from purlbook.api.pagination import split_page
 from purlbook.database import db
 from purlbook.errors import NotFoundError
 from purlbook.feed.schemas import UserProfile
-from purlbook.feed.search import FEED_ORDER, build_scope
+from purlbook.feed.search import FEED_KEYSET
 from purlbook.feed.service import FEED_PAGE_SIZE
 from purlbook.models import Project, User
 from purlbook.models.enums import ProjectStatus
@@ -46,13 +45,7 @@ def get_user_profile(viewer: User | None, user_id: UUID) -> UserProfile:
 
 def list_user_projects(viewer: User | None, user_id: UUID, cursor: str | None) -> ProjectCardPage:
     user = get_unblocked_user(viewer, user_id)
-    sort_keys = db.session.execute(
-        build_scope(viewer, cursor)
-        .where(Project.owner_id == user.id)
-        .order_by(*FEED_ORDER)
-        .limit(FEED_PAGE_SIZE + 1)
-    ).all()
-
-    page_keys, next_cursor = split_page(sort_keys, FEED_PAGE_SIZE, tuple)
-    cards = load_project_cards(viewer, [sort_key.id for sort_key in page_keys])
+    query = select(*FEED_KEYSET.columns).where(Project.owner_id == user.id, is_project_public())
+    rows, next_cursor = FEED_KEYSET.load_page(query, cursor, FEED_PAGE_SIZE)
+    cards = load_project_cards(viewer, [row.id for row in rows])
     return ProjectCardPage(items=cards, next_cursor=next_cursor)

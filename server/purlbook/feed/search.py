@@ -5,21 +5,22 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Row, Select, and_, exists, select, text, tuple_
+from sqlalchemy import CTE, ColumnElement, Row, Select, and_, exists, select, text
 
-from purlbook.api.pagination import TIMESTAMP_SORT_KEY, decode_cursor
+from purlbook.api.pagination import Keyset
 from purlbook.clock import get_utc_now
 from purlbook.database import db
 from purlbook.feed.schemas import FeedQuery
 from purlbook.models import Project, User
 from purlbook.models.enums import ProjectStatus
 from purlbook.models.search_term import SEARCH_NGRAMS, STATUS_ARRAY
-from purlbook.search_text import build_brand_key, normalize_search_text
+from purlbook.search_text import build_brand_key, split_words
 from purlbook.visibility import is_project_listed_for
 
 MAX_NGRAM_LENGTH = 3
 RECENT_PROJECT_COUNT = 2000
-FEED_ORDER = (Project.last_step_at.desc(), Project.id.desc())
+FEED_KEYSET = Keyset(Project.last_step_at, Project.id)
+FEED_ORDER = FEED_KEYSET.order
 
 Condition = ColumnElement[bool]
 # The last_step_at and id of a project.
@@ -38,10 +39,6 @@ class Search:
     index_conditions: list[Condition]
 
 
-def split_words(query_text: str) -> list[str]:
-    return list(dict.fromkeys(normalize_search_text(query_text).split()))
-
-
 def extract_ngrams(word: str) -> list[str]:
     """Return the fewest indexed substrings that cover `word`; each costs one index lookup."""
     last_offset = max(0, len(word) - MAX_NGRAM_LENGTH)
@@ -51,10 +48,7 @@ def extract_ngrams(word: str) -> list[str]:
 
 def build_scope(viewer: User | None, cursor: str | None) -> Select[datetime, UUID]:
     scope = select(Project.last_step_at, Project.id).where(is_project_listed_for(viewer))
-    if cursor:
-        sort_key = tuple_(Project.last_step_at, Project.id)
-        scope = scope.where(sort_key < decode_cursor(cursor, TIMESTAMP_SORT_KEY))
-    return scope
+    return FEED_KEYSET.filter_after_cursor(scope, cursor)
 
 
 def build_index_conditions(words: list[str], status: ProjectStatus | None) -> list[Condition]:

@@ -5,10 +5,9 @@ from sqlalchemy import ColumnElement, Subquery, case, select, text, true
 from purlbook.database import db
 from purlbook.feed.highlights import build_segments
 from purlbook.feed.schemas import Suggestion, SuggestionKind, SuggestionQuery
-from purlbook.feed.search import split_words
 from purlbook.models import Project, SearchTerm, User, Yarn
 from purlbook.projects.search_terms import build_term_key
-from purlbook.search_text import build_brand_key
+from purlbook.search_text import build_brand_key, split_words
 from purlbook.visibility import is_project_listed_for
 
 MAX_SUGGESTION_COUNT = 8

@@ -29,3 +29,6 @@ class Flag(Base):
     note: Mapped[str | None]
     resolved_at: Mapped[datetime | None]
     created_at: Mapped[CurrentTimestamp]
+
+
+IS_FLAG_OPEN = Flag.resolved_at.is_(None)

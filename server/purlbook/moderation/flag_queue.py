@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from purlbook.api.pagination import Keyset
 from purlbook.database import db
 from purlbook.models import Flag, Project, User
-from purlbook.moderation.flags import IS_FLAG_OPEN
+from purlbook.models.flag import IS_FLAG_OPEN
 from purlbook.moderation.schemas import FlaggedProject, FlaggedProjectPage, FlagReasonSummary
 from purlbook.projects.queries import load_project_cards
 from purlbook.visibility import is_project_public

@@ -11,13 +11,13 @@ from purlbook.database import db
 from purlbook.errors import ForbiddenError, NotFoundError
 from purlbook.models import Flag, Project, User
 from purlbook.models.enums import FlagReason
+from purlbook.models.flag import IS_FLAG_OPEN
 from purlbook.moderation.schemas import FlagCreateRequest
 from purlbook.rate_limits import RateLimit, consume_rate_limit
 from purlbook.user_locks import prevent_user_deletion
 from purlbook.visibility import is_project_public, is_project_visible_to
 
 FLAG_RATE_LIMIT = RateLimit("flags", max_count=50, window=timedelta(days=1))
-IS_FLAG_OPEN = Flag.resolved_at.is_(None)
 
 
 def create_flag(reporter: User, body: FlagCreateRequest) -> Flag:

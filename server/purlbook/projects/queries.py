@@ -85,7 +85,7 @@ def build_card(fields: dict[str, Any]) -> ProjectCard:
 
 
 def load_project_cards(viewer: User | None, project_ids: Sequence[UUID]) -> list[ProjectCard]:
-    """Return cards in the order of `project_ids`, which `is_project_listed_for` has selected."""
+    """Return cards in the order of `project_ids`, to which the caller has applied blocks."""
     if not project_ids:
         return []
 

@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from dev.factories import build_yarn, create_public_project
 from purlbook.feed.highlights import build_segments
-from purlbook.feed.search import split_words
+from purlbook.search_text import split_words
 
 
 def bracket_matches(text, query_text):
