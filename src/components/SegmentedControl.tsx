@@ -40,6 +40,7 @@ export const SegmentedControl = <Value extends string>({
               style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
                 variant="control"
+                maxFontSizeMultiplier={1.4}
                 color={isSelected ? 'text' : 'textMuted'}
                 align="center">
                 {option.label}

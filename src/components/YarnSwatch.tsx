@@ -24,20 +24,13 @@ const HIGHLIGHT_PATH = 'M1.9 2.8Q3.5 5 3.9 8.5M10.1 2.8Q8.5 5 8.1 8.5';
 const {red, yellow, green, blue} = familyColors;
 const MULTI_ROW_COLORS = [red, red, yellow, yellow, green, green, blue, blue];
 
-/** Returns the one color that stands for a yarn, such as in a dot. */
-export const getYarnColor = (
-  colorFamily: ColorFamily,
-  colorHex?: string | null,
-): string =>
-  colorHex ?? (colorFamily === 'multi' ? blue : familyColors[colorFamily]);
-
 export const YarnSwatch = memo(
   ({colorFamily, colorHex, stitchWidth = 8, style}: YarnSwatchProps) => {
     const patternId = `stitches${useId().replace(/\W/g, '')}`;
     const rowColors =
       colorFamily === 'multi'
         ? MULTI_ROW_COLORS
-        : [getYarnColor(colorFamily, colorHex)];
+        : [colorHex ?? familyColors[colorFamily]];
     const scale = stitchWidth / CELL_WIDTH;
     const patternHeight = rowColors.length * CELL_HEIGHT;
 
