@@ -83,3 +83,17 @@ test('a visitor who signs up to like a project returns to that project', async (
 
   await expect(phone.getByRole('heading', 'Cable Hat')).toBeVisible();
 });
+
+test('a new visitor who arrives by a link reaches the tabs without Sign-in', async ({
+  phone,
+  knitter,
+}) => {
+  const project = await knitter.createProject({visibility: 'public'});
+  await phone.launchApp(null, `/project/${project.id}`);
+  await phone.getByRole('heading', project.title).waitFor();
+
+  await phone.pressButton('Back');
+  await phone.openTab('Me');
+
+  await expect(phone.getByText('Which knitter are you?')).toBeVisible();
+});

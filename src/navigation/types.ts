@@ -72,6 +72,8 @@ export type RootStackParamList = {
       ArticleResponse,
       'title' | 'kind' | 'coverPhotoId' | 'bodyJson' | 'relatedPattern'
     >;
+    /** Replaces the default line under the title. */
+    details?: string;
   };
 
   Report: {weekStart: CalendarDate};

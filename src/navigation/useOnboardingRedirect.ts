@@ -24,8 +24,12 @@ export const useOnboardingRedirect = (): void => {
   }, [isFocused, navigation, needsNickname]);
 
   useEffect(() => {
-    if (isFocused && isNewVisitor) {
-      setHasSeenSignIn(true);
+    if (!isNewVisitor) {
+      return;
+    }
+    setHasSeenSignIn(true);
+    // A link covers the tabs, and its visitor is already looking around.
+    if (isFocused) {
       navigation.navigate('SignIn', {isFirstLaunch: true});
     }
   }, [isFocused, isNewVisitor, navigation, setHasSeenSignIn]);

@@ -10,6 +10,7 @@ import {Avatar} from '../../components/Avatar';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import type {CurrentUser} from '../../lib/api/generated';
+import {countCharacters} from '../../lib/domain/textInput';
 import {useFormatters} from '../../lib/hooks/useFormatters';
 import {createThemedStyles} from '../../styles/theme';
 import {radii, spacing} from '../../styles/tokens';
@@ -18,11 +19,15 @@ interface ProfileHeaderProps {
   user: CurrentUser;
 }
 
+const MAX_HEADLINE_LENGTH = 13;
+
 export const ProfileHeader = ({user}: ProfileHeaderProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const {formatDate} = useFormatters();
+  const isNicknameLong =
+    countCharacters(user.nickname ?? '') > MAX_HEADLINE_LENGTH;
 
   return (
     <View style={styles.header}>
@@ -37,7 +42,9 @@ export const ProfileHeader = ({user}: ProfileHeaderProps) => {
           </View>
         </View>
         <View style={styles.texts}>
-          <AppText variant="headline" numberOfLines={2}>
+          <AppText
+            variant={isNicknameLong ? 'cardTitle' : 'headline'}
+            maxFontSizeMultiplier={1.4}>
             {user.nickname}
           </AppText>
           <AppText variant="caption" color="textMuted">
