@@ -5,20 +5,16 @@ import {StyleSheet} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {ListCard} from '../../../components/Card';
-import {TILE_STYLE} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
-import {YarnSwatch} from '../../../components/YarnSwatch';
 import type {Yarn} from '../../../lib/domain/diary';
-import {useFormatters} from '../../../lib/hooks/useFormatters';
 import {useSheet} from '../../../lib/hooks/useSheet';
-import {formatYarnName} from '../../../lib/i18n/formatters';
+import {YarnRow} from '../YarnRow';
 import {FormSection} from './FormSection';
 import {PROJECT_LIMITS, type ProjectSectionProps} from './projectForm';
 import {YarnSheet} from './YarnSheet';
 
 export const YarnSection = ({form: {control}}: ProjectSectionProps) => {
   const {t} = useTranslation();
-  const {formatYarnDetails} = useFormatters();
   const {value: yarns, onChange: setYarns} = useController({
     control,
     name: 'yarns',
@@ -38,19 +34,7 @@ export const YarnSection = ({form: {control}}: ProjectSectionProps) => {
     <FormSection title={t('knitting.yarn')}>
       <ListCard>
         {yarns.map((yarn, index) => (
-          <ListRow
-            key={index}
-            leading={
-              <YarnSwatch
-                colorFamily={yarn.colorFamily}
-                colorHex={yarn.colorHex}
-                style={TILE_STYLE}
-              />
-            }
-            title={formatYarnName(yarn)}
-            subtitle={formatYarnDetails(yarn)}
-            onPress={() => sheet.open(index)}
-          />
+          <YarnRow key={index} yarn={yarn} onPress={() => sheet.open(index)} />
         ))}
         {yarns.length < PROJECT_LIMITS.yarns.maxItems ? (
           <Button
