@@ -71,14 +71,15 @@ export const DayCell = ({
             style={StyleSheet.absoluteFill}
           />
         )}
-        {featured && <View style={styles.scrim} />}
-        <AppText
-          variant="control"
-          color={featured ? 'onScrim' : 'text'}
-          maxFontSizeMultiplier={1.3}
-          style={featured && styles.numberOnPhoto}>
-          {parseISO(date).getDate()}
-        </AppText>
+        <View style={featured && styles.numberBadge}>
+          <AppText
+            variant={featured ? 'badge' : 'control'}
+            color={featured ? 'onScrim' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={1.3}>
+            {parseISO(date).getDate()}
+          </AppText>
+        </View>
       </View>
     </AppPressable>
   );
@@ -100,16 +101,15 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.field,
   },
   todayTile: {backgroundColor: colors.primaryContainer},
-  scrim: {
-    ...StyleSheet.absoluteFill,
-    opacity: 0.45,
-    backgroundColor: colors.scrim,
-  },
-  // The padding keeps the shadow from being clipped at the text's bounds.
-  numberOnPhoto: {
+  // The scrim gives the number a contrast above 4.5, even on a white photo.
+  numberBadge: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    minWidth: 20,
     paddingHorizontal: spacing.tiny,
-    textShadowColor: colors.viewerBackground,
-    textShadowOffset: {width: 0, height: 0},
-    textShadowRadius: 4,
+    paddingVertical: 1,
+    borderTopLeftRadius: spacing.small,
+    backgroundColor: colors.scrim,
   },
 }));
