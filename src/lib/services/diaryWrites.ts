@@ -57,8 +57,10 @@ export const updateProject = (
     resolutions,
   );
 
-export const restartProject = (projectId: string): AppThunk =>
-  enqueueWrite({kind: 'restartProject', projectId});
+export const restartProject = (
+  projectId: string,
+  resolutions?: Resolutions,
+): AppThunk => enqueueWrite({kind: 'restartProject', projectId}, resolutions);
 
 export const deleteProject = (
   projectId: string,

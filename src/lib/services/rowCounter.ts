@@ -18,7 +18,12 @@ import {
 } from '../store/rowCounterSelectors';
 import {storedValueChanged} from '../store/storedValuesSlice';
 import type {AppThunk, StartAppListening} from '../store/types';
-import {createStep, deleteProject, updateProject} from './diaryWrites';
+import {
+  createStep,
+  deleteProject,
+  restartProject,
+  updateProject,
+} from './diaryWrites';
 
 const toStoredValue = (counter: RowCounter): RowCounter | null =>
   counter.days.length > 0 ? counter : null;
@@ -103,6 +108,15 @@ export const logCountedDays =
         }),
       );
     }
+  };
+
+/** The unlogged rows and the pattern repeat belong to the frogged attempt: logs the rows first, and deletes the repeat. */
+export const restartProjectAndCounter =
+  (projectId: string): AppThunk =>
+  async dispatch => {
+    await dispatch(logCountedDays(projectId));
+    const storedValues = {[getRepeatName(projectId)]: null};
+    await dispatch(restartProject(projectId, {storedValues}));
   };
 
 export const deleteProjectAndCounter = (projectId: string): AppThunk =>

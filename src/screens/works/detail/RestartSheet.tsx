@@ -4,8 +4,7 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {useAppSelector} from '../../../lib/hooks/store';
 import {useDiaryWrite} from '../../../lib/hooks/useDiaryWrite';
 import type {SheetController} from '../../../lib/hooks/useSheet';
-import {restartProject} from '../../../lib/services/diaryWrites';
-import {logCountedDays} from '../../../lib/services/rowCounter';
+import {restartProjectAndCounter} from '../../../lib/services/rowCounter';
 import {selectRowCounter} from '../../../lib/store/rowCounterSelectors';
 
 interface RestartSheetProps {
@@ -20,13 +19,6 @@ export const RestartSheet = ({controller, projectId}: RestartSheetProps) => {
     state => selectRowCounter(state, projectId).days.length > 0,
   );
 
-  // Unlogged rows belong to the frogged attempt, so they enter the timeline before the restart.
-  const handleConfirm = async () => {
-    if (await saveWrite(logCountedDays(projectId))) {
-      await saveWrite(restartProject(projectId));
-    }
-  };
-
   return (
     <ConfirmSheet
       controller={controller}
@@ -37,7 +29,7 @@ export const RestartSheet = ({controller, projectId}: RestartSheetProps) => {
           : 'diaryTools.restart.message',
       )}
       confirmLabel={t('diaryTools.restart.confirm')}
-      onConfirm={handleConfirm}
+      onConfirm={() => saveWrite(restartProjectAndCounter(projectId))}
     />
   );
 };

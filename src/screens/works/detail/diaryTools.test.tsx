@@ -198,3 +198,19 @@ test('"Restart" logs the counted rows first', async () => {
     {kind: 'restartProject'},
   ]);
 });
+
+test('"Restart" removes the pattern repeat of the frogged attempt', async () => {
+  await renderDiary('ProjectDetail', FROGGED_DIARY);
+  await pressButton('Project options');
+  await pressButton('Count rows');
+  await pressButton('Add a pattern repeat');
+  await fillField('Rows in one repeat', '8');
+  await pressButton('Save repeat');
+  await screen.findByText('Repeat: row 0 of 8');
+  await pressButton('Back');
+
+  await restartProject();
+  await pressButton('Count rows');
+
+  expect(screen.getByText('Add a pattern repeat')).toBeOnTheScreen();
+});
