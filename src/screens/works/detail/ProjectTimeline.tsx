@@ -125,6 +125,7 @@ export const ProjectTimeline = ({
             step,
             percent: percents[index] ?? null,
             isBeforeRestart: step.restartCount < project.restartCount,
+            isOldest: index === project.stepCount - 1,
             onPhotoPress: openPhoto,
           })
         }

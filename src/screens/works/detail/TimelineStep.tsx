@@ -21,29 +21,53 @@ export interface TimelineStepProps extends Omit<
   /** The project's progress after this step. */
   percent: number | null;
   isBeforeRestart: boolean;
+  /** The oldest step has no line below its dot. */
+  isOldest: boolean;
   /** Controls at the end of the date line. */
   actions?: ReactNode;
 }
 
 const DOT_SIZE = 14;
 const DOT_OFFSET = (sizes.touchTarget - DOT_SIZE) / 2;
-const THREAD_GAP = 18;
+const GUTTER_GAP = 18;
 // The Svg clips the line. On Android, a length of "100%" keeps its old value in a recycled row.
-const MAX_THREAD_LENGTH = 4000;
+const MAX_LINE_LENGTH = 4000;
+
+const ConnectorLine = () => {
+  const colors = useColors();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.line}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Line
+          x1="50%"
+          y1={5}
+          x2="50%"
+          y2={MAX_LINE_LENGTH}
+          stroke={colors.border}
+          strokeWidth={2}
+          strokeDasharray="5 6"
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+};
 
 export const TimelineStep = memo(
   ({
     step,
     percent,
     isBeforeRestart,
+    isOldest,
     actions,
     ...photoProps
   }: TimelineStepProps) => {
     const {t} = useTranslation();
-    const colors = useColors();
     const styles = useStyles();
     const {formatDay} = useFormatters();
-    const contentWidth = useColumnWidth() - DOT_SIZE - THREAD_GAP;
+    const contentWidth = useColumnWidth() - DOT_SIZE - GUTTER_GAP;
 
     const progressText = joinDetails([
       step.rowsAdded ? t('knitting.rowsAdded', {count: step.rowsAdded}) : null,
@@ -52,22 +76,9 @@ export const TimelineStep = memo(
 
     return (
       <View style={styles.step}>
-        <View style={styles.thread}>
+        <View style={styles.gutter}>
           <View style={styles.dot} />
-          <View style={styles.line}>
-            <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-              <Line
-                x1="50%"
-                y1={5}
-                x2="50%"
-                y2={MAX_THREAD_LENGTH}
-                stroke={colors.border}
-                strokeWidth={2}
-                strokeDasharray="5 6"
-                strokeLinecap="round"
-              />
-            </Svg>
-          </View>
+          {!isOldest && <ConnectorLine />}
         </View>
         <View style={styles.content}>
           <View style={styles.dateLine}>
@@ -101,11 +112,11 @@ export const TimelineStep = memo(
 const useStyles = createThemedStyles(colors => ({
   step: {
     flexDirection: 'row',
-    gap: THREAD_GAP,
+    gap: GUTTER_GAP,
     paddingHorizontal: sizes.screenMargin,
   },
-  // The thread is shifted down, so it starts at this dot and ends at the next one.
-  thread: {top: DOT_OFFSET, width: DOT_SIZE},
+  // The gutter is shifted down, so its line starts at this dot and ends at the next one.
+  gutter: {top: DOT_OFFSET, width: DOT_SIZE},
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
@@ -114,12 +125,11 @@ const useStyles = createThemedStyles(colors => ({
   },
   line: {flex: 1, marginBottom: spacing.tiny},
   content: {flex: 1, paddingBottom: spacing.medium},
-  dateLine: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
+  dateLine: {flexDirection: 'row', alignItems: 'center'},
+  // The padding keeps the date level with the dot when the summary wraps.
   summary: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: 10,
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
