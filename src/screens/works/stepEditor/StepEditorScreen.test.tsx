@@ -203,3 +203,17 @@ test('a denied camera offers the library instead', async () => {
 
   expect((await saveAndGetFields(platform)).photoIds).toHaveLength(1);
 });
+
+test.each([
+  ['20', 'Includes the 7 rows on your counter'],
+  ['5', '2 rows stay on the counter'],
+])('%s rows on a date with 7 counted rows show "%s"', async (text, message) => {
+  await renderDiary('StepEditor', {
+    countedDays: [{date: '2024-01-04', rowCount: 7}],
+    params: {projectId: PROJECT_ID, date: '2024-01-04'},
+  });
+
+  await fillField('Rows knitted', text);
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});

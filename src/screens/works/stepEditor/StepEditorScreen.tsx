@@ -19,13 +19,11 @@ export const StepEditorScreen = ({route}: RootScreenProps<'StepEditor'>) => {
     project,
     step,
     countedRows,
+    canSetProgress,
     lowerProgressSheet,
     saveStep,
   } = useStepEditor(route.params);
   const lowerProgress = lowerProgressSheet.payload;
-  const canSetProgress =
-    !step &&
-    (project?.status === 'planned' || project?.status === 'in_progress');
 
   return (
     <EditorScreen

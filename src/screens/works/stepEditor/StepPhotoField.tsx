@@ -95,26 +95,25 @@ export const StepPhotoField = ({
             <Spinner />
           </View>
         ))}
-        {photoCount < MAX_PHOTO_COUNT &&
-          SOURCES.map(({source, icon}) => (
-            <AppPressable
-              key={source}
-              disabled={picker.importCount > 0}
-              onPress={() => picker.pickFrom(source)}
-              style={[
-                styles.emptyTile,
-                styles.sourceButton,
-                {flexBasis: tileWidth},
-              ]}>
-              <Icon icon={icon} size={20} color="primary" />
-              <AppText
-                variant="label"
-                color="primary"
-                maxFontSizeMultiplier={1.5}>
-                {t(`works.photos.${source}`)}
-              </AppText>
-            </AppPressable>
-          ))}
+        {photoCount < MAX_PHOTO_COUNT && (
+          <View style={[styles.sourceButtons, {flexBasis: 2 * tileWidth}]}>
+            {SOURCES.map(({source, icon}) => (
+              <AppPressable
+                key={source}
+                disabled={picker.importCount > 0}
+                onPress={() => picker.pickFrom(source)}
+                style={[styles.emptyTile, styles.sourceButton]}>
+                <Icon icon={icon} size={20} color="primary" />
+                <AppText
+                  variant="label"
+                  color="primary"
+                  maxFontSizeMultiplier={1.5}>
+                  {t(`works.photos.${source}`)}
+                </AppText>
+              </AppPressable>
+            ))}
+          </View>
+        )}
       </View>
       <PhotoPickerSheets picker={picker} />
     </Field>
@@ -146,6 +145,7 @@ const useStyles = createThemedStyles(colors => ({
     borderStyle: 'dashed',
     borderColor: colors.controlTrack,
   },
-  // Fills the rest of its row, so the grid has no gap.
-  sourceButton: {flexGrow: 1, minHeight: 84},
+  // The two buttons wrap together, so they always have the same size.
+  sourceButtons: {flexGrow: 1, flexDirection: 'row', gap: spacing.small},
+  sourceButton: {flex: 1, minHeight: 84},
 }));

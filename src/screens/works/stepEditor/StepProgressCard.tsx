@@ -41,7 +41,7 @@ const RowsAddedRow = ({form: {control}, countedRows}: RowsAddedRowProps) => {
   const counterText =
     rowsAdded < countedRows
       ? t('works.step.remainingOnCounter', {count: countedRows - rowsAdded})
-      : t('works.step.fromCounter');
+      : t('works.step.fromCounter', {count: countedRows});
 
   return (
     <StepperRow

@@ -19,6 +19,8 @@ interface InitialState {
   step: Step | undefined;
   /** The number of prefilled rows that come from the row counter. */
   countedRows: number;
+  /** Whether the editor shows the percent field. */
+  canSetProgress: boolean;
   failedPhotoIds: string[];
   values: StepFormValues;
 }
@@ -38,9 +40,8 @@ export const readInitialState = (
   state: RootState,
   params: StepEditorParams,
 ): InitialState => {
-  const step = selectDiaryEntry(state, params.projectId)?.steps.find(
-    ({id}) => id === params.stepId,
-  );
+  const entry = selectDiaryEntry(state, params.projectId);
+  const step = entry?.steps.find(({id}) => id === params.stepId);
   const rejectedFields = selectRejectedFields(state, params.rejectedWriteId);
   const fields = {...step, ...rejectedFields};
   const date = fields.date ?? params.date ?? getToday();
@@ -53,18 +54,23 @@ export const readInitialState = (
     photoId =>
       step?.photoIds.includes(photoId) || selectLocalPhotoUri(state, photoId),
   );
-  const failedPhotoIds = selectFailedPhotoIds(state, params.stepId);
-  // A rejected step is saved under a new id, so its failed photos must be uploaded with it.
-  const photoValues = step
-    ? {photoIds, failedPhotoIds}
-    : {photoIds: [...photoIds, ...failedPhotoIds], failedPhotoIds: []};
+  const failedPhotoIds = selectFailedPhotoIds(state, step?.id);
+
+  const status = entry?.project.status;
+  const canSetProgress =
+    !step && (status === 'planned' || status === 'in_progress');
+  // A rejected step loses its percent if its project has since been finished or frogged.
+  const progressAfter = canSetProgress
+    ? fields.progressAfter
+    : step?.progressAfter;
 
   const values = {
-    ...photoValues,
+    photoIds,
+    failedPhotoIds,
     note: fields.note ?? '',
     rowsAdded: String(fields.rowsAdded || countedRows || ''),
-    progressAfter: String(fields.progressAfter ?? ''),
+    progressAfter: String(progressAfter ?? ''),
     date,
   };
-  return {step, countedRows, failedPhotoIds, values};
+  return {step, countedRows, canSetProgress, failedPhotoIds, values};
 };

@@ -39,7 +39,7 @@ export const useStepEditor = (params: StepEditorParams) => {
   const [initialState] = useState(() =>
     readInitialState(store.getState(), params),
   );
-  const {step, countedRows, values} = initialState;
+  const {step, countedRows, canSetProgress, values} = initialState;
   const lowerProgressSheet = useSheet<{
     percent: number;
     onConfirm: () => void;
@@ -116,6 +116,7 @@ export const useStepEditor = (params: StepEditorParams) => {
     project,
     step,
     countedRows,
+    canSetProgress,
     lowerProgressSheet,
     saveStep,
   };
