@@ -16,8 +16,9 @@ interface JsonSchema {
 }
 
 const OPENAPI_PATH = 'server/openapi.json';
+const ENDPOINTS_PATH = 'src/lib/api/generated.ts';
 const LIMITS_PATH = 'src/lib/api/generatedLimits.ts';
-const GENERATED_PATHS = [OPENAPI_PATH, 'src/lib/api/generated.ts', LIMITS_PATH];
+const GENERATED_PATHS = [OPENAPI_PATH, ENDPOINTS_PATH, LIMITS_PATH];
 const LIMIT_KEYWORDS = [
   'minimum',
   'maximum',
@@ -43,7 +44,6 @@ const writeLimits = (): void => {
     LIMITS_PATH,
     `// Generated from ${OPENAPI_PATH} by \`npm run generate:api\`.\nexport const limits = ${JSON.stringify(limits)};`,
   );
-  execFileSync('prettier', ['--write', LIMITS_PATH]);
 };
 
 const readGeneratedFiles = (): string =>
@@ -56,6 +56,7 @@ execFileSync(PYTHON, ['-m', 'purlbook.openapi_export', 'openapi.json'], {
 });
 execFileSync('rtk-query-codegen-openapi', ['openapi.config.js']);
 writeLimits();
+execFileSync('prettier', ['--write', ENDPOINTS_PATH, LIMITS_PATH]);
 
 if (
   process.argv.includes('--check') &&

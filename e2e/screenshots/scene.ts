@@ -17,6 +17,8 @@ const listSeriousViolations = async page => {
     .options({iframes: false, resultTypes: ['violations']})
     // The unnamed dialog is the browser's wrapper around a sheet's Modal; a phone has no such element.
     .disableRules('aria-dialog-name')
+    // That wrapper loses its role, but keeps aria-modal, while another sheet covers it.
+    .exclude('[aria-modal="true"]:not([role="dialog"])')
     .setLegacyMode()
     .analyze();
   return violations

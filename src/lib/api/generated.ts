@@ -1,18 +1,18 @@
-import { baseApi as api } from "./baseApi";
+import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: (build) => ({
+  endpoints: build => ({
     createArticle: build.mutation<
       CreateArticleApiResponse,
       CreateArticleApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/articles`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.articleCreateRequest,
       }),
     }),
     listArticles: build.query<ListArticlesApiResponse, ListArticlesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/articles`,
         params: {
           cursor: queryArg.cursor,
@@ -25,28 +25,28 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteArticleApiResponse,
       DeleteArticleApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/articles/${queryArg.articleId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     getArticle: build.query<GetArticleApiResponse, GetArticleApiArg>({
-      query: (queryArg) => ({ url: `/articles/${queryArg.articleId}` }),
+      query: queryArg => ({url: `/articles/${queryArg.articleId}`}),
     }),
     updateArticle: build.mutation<
       UpdateArticleApiResponse,
       UpdateArticleApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/articles/${queryArg.articleId}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.articleUpdateRequest,
       }),
     }),
     sendCode: build.mutation<SendCodeApiResponse, SendCodeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/code`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.codeRequest,
       }),
     }),
@@ -54,12 +54,12 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteSessionApiResponse,
       DeleteSessionApiArg
     >({
-      query: () => ({ url: `/auth/session`, method: "DELETE" }),
+      query: () => ({url: `/auth/session`, method: 'DELETE'}),
     }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/verify`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.verifyRequest,
       }),
     }),
@@ -67,7 +67,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListBlockedUsersApiResponse,
       ListBlockedUsersApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/blocks`,
         params: {
           cursor: queryArg.cursor,
@@ -75,22 +75,22 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/blocks/${queryArg.userId}`,
-        method: "PUT",
+        method: 'PUT',
       }),
     }),
     unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/blocks/${queryArg.userId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     listEditorArticles: build.query<
       ListEditorArticlesApiResponse,
       ListEditorArticlesApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/editor/articles`,
         params: {
           cursor: queryArg.cursor,
@@ -98,10 +98,10 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getTrends: build.query<GetTrendsApiResponse, GetTrendsApiArg>({
-      query: () => ({ url: `/explore` }),
+      query: () => ({url: `/explore`}),
     }),
     getFeed: build.query<GetFeedApiResponse, GetFeedApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/feed`,
         params: {
           cursor: queryArg.cursor,
@@ -118,7 +118,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListSuggestionsApiResponse,
       ListSuggestionsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/feed/suggestions`,
         params: {
           q: queryArg.q,
@@ -127,9 +127,9 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     createFlag: build.mutation<CreateFlagApiResponse, CreateFlagApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/flags`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.flagCreateRequest,
       }),
     }),
@@ -137,7 +137,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListFlaggedProjectsApiResponse,
       ListFlaggedProjectsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/flags`,
         params: {
           cursor: queryArg.cursor,
@@ -145,35 +145,35 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/health` }),
+      query: () => ({url: `/health`}),
     }),
     deleteAccount: build.mutation<
       DeleteAccountApiResponse,
       DeleteAccountApiArg
     >({
-      query: () => ({ url: `/me`, method: "DELETE" }),
+      query: () => ({url: `/me`, method: 'DELETE'}),
     }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
-      query: () => ({ url: `/me` }),
+      query: () => ({url: `/me`}),
     }),
     updateProfile: build.mutation<
       UpdateProfileApiResponse,
       UpdateProfileApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/me`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.userUpdateRequest,
       }),
     }),
     exportDiary: build.query<ExportDiaryApiResponse, ExportDiaryApiArg>({
-      query: () => ({ url: `/me/export` }),
+      query: () => ({url: `/me/export`}),
     }),
     listLikedProjects: build.query<
       ListLikedProjectsApiResponse,
       ListLikedProjectsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/me/likes`,
         params: {
           cursor: queryArg.cursor,
@@ -184,26 +184,26 @@ const injectedRtkApi = api.injectEndpoints({
       ListNotificationsApiResponse,
       ListNotificationsApiArg
     >({
-      query: () => ({ url: `/notifications` }),
+      query: () => ({url: `/notifications`}),
     }),
     acknowledgeNotification: build.mutation<
       AcknowledgeNotificationApiResponse,
       AcknowledgeNotificationApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/notifications/${queryArg.notificationId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/photos`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.photoUploadRequest,
       }),
     }),
     getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/photos/${queryArg.photoId}`,
         params: {
           width: queryArg.width,
@@ -214,9 +214,9 @@ const injectedRtkApi = api.injectEndpoints({
       CreateProjectApiResponse,
       CreateProjectApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.projectCreateRequest,
       }),
     }),
@@ -224,7 +224,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListOwnProjectsApiResponse,
       ListOwnProjectsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects`,
         params: {
           cursor: queryArg.cursor,
@@ -236,78 +236,78 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteProjectApiResponse,
       DeleteProjectApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     getProject: build.query<GetProjectApiResponse, GetProjectApiArg>({
-      query: (queryArg) => ({ url: `/projects/${queryArg.projectId}` }),
+      query: queryArg => ({url: `/projects/${queryArg.projectId}`}),
     }),
     updateProject: build.mutation<
       UpdateProjectApiResponse,
       UpdateProjectApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.projectUpdateRequest,
       }),
     }),
     dismissFlags: build.mutation<DismissFlagsApiResponse, DismissFlagsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/flags`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     hideProject: build.mutation<HideProjectApiResponse, HideProjectApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/hidden`,
-        method: "PUT",
+        method: 'PUT',
       }),
     }),
     unhideProject: build.mutation<
       UnhideProjectApiResponse,
       UnhideProjectApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/hidden`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     likeProject: build.mutation<LikeProjectApiResponse, LikeProjectApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/like`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
     unlikeProject: build.mutation<
       UnlikeProjectApiResponse,
       UnlikeProjectApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/like`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     restartProject: build.mutation<
       RestartProjectApiResponse,
       RestartProjectApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/restart`,
-        method: "POST",
+        method: 'POST',
       }),
     }),
     createStep: build.mutation<CreateStepApiResponse, CreateStepApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/steps`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.stepCreateRequest,
       }),
     }),
     listSteps: build.query<ListStepsApiResponse, ListStepsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/${queryArg.projectId}/steps`,
         params: {
           cursor: queryArg.cursor,
@@ -318,7 +318,7 @@ const injectedRtkApi = api.injectEndpoints({
       ListHiddenProjectsApiResponse,
       ListHiddenProjectsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/projects/hidden`,
         params: {
           cursor: queryArg.cursor,
@@ -326,7 +326,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/reports`,
         params: {
           cursor: queryArg.cursor,
@@ -334,18 +334,18 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getReport: build.query<GetReportApiResponse, GetReportApiArg>({
-      query: (queryArg) => ({ url: `/reports/${queryArg.weekStart}` }),
+      query: queryArg => ({url: `/reports/${queryArg.weekStart}`}),
     }),
     deleteStep: build.mutation<DeleteStepApiResponse, DeleteStepApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/steps/${queryArg.stepId}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     updateStep: build.mutation<UpdateStepApiResponse, UpdateStepApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/steps/${queryArg.stepId}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.stepUpdateRequest,
       }),
     }),
@@ -353,13 +353,13 @@ const injectedRtkApi = api.injectEndpoints({
       GetUserProfileApiResponse,
       GetUserProfileApiArg
     >({
-      query: (queryArg) => ({ url: `/users/${queryArg.userId}` }),
+      query: queryArg => ({url: `/users/${queryArg.userId}`}),
     }),
     listUserProjects: build.query<
       ListUserProjectsApiResponse,
       ListUserProjectsApiArg
     >({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/users/${queryArg.userId}/projects`,
         params: {
           cursor: queryArg.cursor,
@@ -369,7 +369,7 @@ const injectedRtkApi = api.injectEndpoints({
   }),
   overrideExisting: false,
 });
-export { injectedRtkApi as api };
+export {injectedRtkApi as api};
 export type CreateArticleApiResponse =
   /** status 201 Created */ ArticleResponse;
 export type CreateArticleApiArg = {
@@ -486,7 +486,7 @@ export type CreateProjectApiArg = {
 export type ListOwnProjectsApiResponse = /** status 200 OK */ ProjectPage;
 export type ListOwnProjectsApiArg = {
   cursor?: string | null;
-  mine: "1";
+  mine: '1';
 };
 export type DeleteProjectApiResponse = unknown;
 export type DeleteProjectApiArg = {
@@ -566,24 +566,24 @@ export type ListUserProjectsApiArg = {
   userId: string;
   cursor?: string | null;
 };
-export type ArticleKind = "interview" | "pattern_intro";
+export type ArticleKind = 'interview' | 'pattern_intro';
 export type UserSummary = {
   id: string;
   nickname: string | null;
   avatarPhotoId: string | null;
 };
 export type HeadingBlock = {
-  type: "heading";
+  type: 'heading';
   text: string;
 };
 export type ImageBlock = {
-  type: "image";
+  type: 'image';
   photoId: string;
   caption: string;
   altText: string;
 };
 export type ListBlock = {
-  type: "list";
+  type: 'list';
   isOrdered: boolean;
   items: string[];
 };
@@ -594,38 +594,38 @@ export type TextSpan = {
   url: string | null;
 };
 export type ParagraphBlock = {
-  type: "paragraph";
+  type: 'paragraph';
   spans: TextSpan[];
 };
 export type YarnWeight =
-  | "lace"
-  | "fingering"
-  | "sport"
-  | "dk"
-  | "worsted"
-  | "aran"
-  | "bulky"
-  | "super_bulky";
+  | 'lace'
+  | 'fingering'
+  | 'sport'
+  | 'dk'
+  | 'worsted'
+  | 'aran'
+  | 'bulky'
+  | 'super_bulky';
 export type PatternFactsBlock = {
-  type: "pattern_facts";
+  type: 'pattern_facts';
   yarnWeight: YarnWeight | null;
   needles: string;
   gauge: string;
   sizes: string;
 };
 export type QuestionAnswerBlock = {
-  type: "question_answer";
+  type: 'question_answer';
   question: string;
   answer: TextSpan[];
 };
 export type QuoteBlock = {
-  type: "quote";
+  type: 'quote';
   text: string;
   attribution: string;
 };
 export type PhotoResponse = {
   id: string;
-  status: "ready";
+  status: 'ready';
   width: number;
   height: number;
 };
@@ -643,25 +643,25 @@ export type ArticleResponse = {
   author: UserSummary | null;
   bodyJson: (
     | ({
-        type: "heading";
+        type: 'heading';
       } & HeadingBlock)
     | ({
-        type: "image";
+        type: 'image';
       } & ImageBlock)
     | ({
-        type: "list";
+        type: 'list';
       } & ListBlock)
     | ({
-        type: "paragraph";
+        type: 'paragraph';
       } & ParagraphBlock)
     | ({
-        type: "pattern_facts";
+        type: 'pattern_facts';
       } & PatternFactsBlock)
     | ({
-        type: "question_answer";
+        type: 'question_answer';
       } & QuestionAnswerBlock)
     | ({
-        type: "quote";
+        type: 'quote';
       } & QuoteBlock)
   )[];
   /** Their sizes reserve space in the page. */
@@ -685,25 +685,25 @@ export type ArticleCreateRequest = {
   coverPhotoId?: string | null;
   bodyJson?: (
     | ({
-        type: "heading";
+        type: 'heading';
       } & HeadingBlock)
     | ({
-        type: "image";
+        type: 'image';
       } & ImageBlock)
     | ({
-        type: "list";
+        type: 'list';
       } & ListBlock)
     | ({
-        type: "paragraph";
+        type: 'paragraph';
       } & ParagraphBlock)
     | ({
-        type: "pattern_facts";
+        type: 'pattern_facts';
       } & PatternFactsBlock)
     | ({
-        type: "question_answer";
+        type: 'question_answer';
       } & QuestionAnswerBlock)
     | ({
-        type: "quote";
+        type: 'quote';
       } & QuoteBlock)
   )[];
   relatedPattern?: string | null;
@@ -731,25 +731,25 @@ export type ArticleUpdateRequest = {
   coverPhotoId?: string | null;
   bodyJson?: (
     | ({
-        type: "heading";
+        type: 'heading';
       } & HeadingBlock)
     | ({
-        type: "image";
+        type: 'image';
       } & ImageBlock)
     | ({
-        type: "list";
+        type: 'list';
       } & ListBlock)
     | ({
-        type: "paragraph";
+        type: 'paragraph';
       } & ParagraphBlock)
     | ({
-        type: "pattern_facts";
+        type: 'pattern_facts';
       } & PatternFactsBlock)
     | ({
-        type: "question_answer";
+        type: 'question_answer';
       } & QuestionAnswerBlock)
     | ({
-        type: "quote";
+        type: 'quote';
       } & QuoteBlock)
   )[];
   relatedPattern?: string | null;
@@ -757,12 +757,12 @@ export type ArticleUpdateRequest = {
   /** The revision that the caller edited. */
   expectedRevision: number;
 };
-export type Language = "en" | "ko";
+export type Language = 'en' | 'ko';
 export type CodeRequest = {
   email: string;
   locale?: Language;
 };
-export type Role = "knitter" | "editor";
+export type Role = 'knitter' | 'editor';
 export type CurrentUser = {
   id: string;
   nickname: string | null;
@@ -789,20 +789,20 @@ export type BlockedUserPage = {
   items: UserSummary[];
   nextCursor: string | null;
 };
-export type ProjectStatus = "planned" | "in_progress" | "finished" | "frogged";
+export type ProjectStatus = 'planned' | 'in_progress' | 'finished' | 'frogged';
 export type ColorFamily =
-  | "red"
-  | "orange"
-  | "yellow"
-  | "green"
-  | "blue"
-  | "purple"
-  | "pink"
-  | "brown"
-  | "grey"
-  | "black"
-  | "white"
-  | "multi";
+  | 'red'
+  | 'orange'
+  | 'yellow'
+  | 'green'
+  | 'blue'
+  | 'purple'
+  | 'pink'
+  | 'brown'
+  | 'grey'
+  | 'black'
+  | 'white'
+  | 'multi';
 export type YarnResponse = {
   brand: string;
   line: string | null;
@@ -889,7 +889,7 @@ export type ExploreResponse = {
   risingColor: RisingColor | null;
 };
 export type SearchField =
-  "title" | "pattern" | "designer" | "brand" | "line" | "color";
+  'title' | 'pattern' | 'designer' | 'brand' | 'line' | 'color';
 export type TextSegment = {
   text: string;
   isMatch: boolean;
@@ -916,7 +916,7 @@ export type FeedPage = {
   /** A respelled q that has results, when q has none. */
   correction: string | null;
 };
-export type SuggestionKind = "brand" | "line" | "color" | "pattern";
+export type SuggestionKind = 'brand' | 'line' | 'color' | 'pattern';
 export type Suggestion = {
   kind: SuggestionKind;
   label: string;
@@ -925,7 +925,7 @@ export type Suggestion = {
 export type SuggestionList = {
   items: Suggestion[];
 };
-export type FlagReason = "spam" | "inappropriate" | "copyright" | "other";
+export type FlagReason = 'spam' | 'inappropriate' | 'copyright' | 'other';
 export type FlagResponse = {
   id: string;
   projectId: string;
@@ -959,7 +959,7 @@ export type FlaggedProjectPage = {
   totalCount: number;
 };
 export type HealthResponse = {
-  status: "ok";
+  status: 'ok';
 };
 export type UserUpdateRequest = {
   nickname?: string;
@@ -987,13 +987,13 @@ export type PhotoUploadRequest = {
   file: Blob;
 };
 export type PhotoWidth = 320 | 540 | 720 | 1440;
-export type NeedleType = "straight" | "circular" | "dpn" | "crochet";
+export type NeedleType = 'straight' | 'circular' | 'dpn' | 'crochet';
 export type NeedleResponse = {
   sizeMm: number;
   type: NeedleType;
 };
-export type ProgressMode = "percent" | "rows";
-export type Visibility = "private" | "public";
+export type ProgressMode = 'percent' | 'rows';
+export type Visibility = 'private' | 'public';
 export type ProjectResponse = {
   id: string;
   owner: UserSummary;
@@ -1149,11 +1149,11 @@ export type HiddenProjectPage = {
   nextCursor: string | null;
 };
 export type CharacterKey =
-  | "sleepy_sheep"
-  | "finisher_fox"
-  | "speedy_squirrel"
-  | "multitask_octopus"
-  | "steady_bear";
+  | 'sleepy_sheep'
+  | 'finisher_fox'
+  | 'speedy_squirrel'
+  | 'multitask_octopus'
+  | 'steady_bear';
 export type ReportResponse = {
   stepsLogged: number;
   rowsKnitted: number;
