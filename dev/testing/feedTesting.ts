@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import type {
   FeedPage,
@@ -27,6 +27,14 @@ export const buildSegments = (markedText: string): TextSegment[] =>
     .split(/[[\]]/)
     .map((text, index) => ({text, isMatch: index % 2 === 1}))
     .filter(segment => segment.text !== '');
+
+export const scrollToEnd = async (): Promise<void> =>
+  fireEvent(await screen.findByTestId('feed-list'), 'endReached');
+
+export const pullToRefresh = async (): Promise<void> => {
+  const list = await screen.findByTestId('feed-list');
+  await act(() => list.props.refreshControl.props.onRefresh());
+};
 
 /** Opens the Feed, by default with one card titled "Cable Hat". */
 export const renderFeed = async ({

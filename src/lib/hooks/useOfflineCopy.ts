@@ -19,6 +19,22 @@ interface OfflineCopyResult<Data> {
   isReading: boolean;
 }
 
+/** The status fields of an RTK Query result. */
+export interface QueryState {
+  error?: unknown;
+  isError: boolean;
+  isFetchNextPageError?: boolean;
+  fulfilledTimeStamp?: number;
+}
+
+export interface OfflineData<Data> {
+  data: Data | undefined;
+  /** When `data` was loaded, if it is shown in place of a failed request. */
+  savedAt: string | undefined;
+  /** True when the request has failed and there is no `data` to show. */
+  hasFailed: boolean;
+}
+
 /**
  * Stores each `data` of a query under `name`, and reads it back when the query fails without data.
  * A 404 deletes the copy. A null `name` disables the hook. A copy that cannot be read or written
@@ -69,5 +85,27 @@ export const useOfflineCopy = <Data>(
   return {
     copy: (isCopyNeeded && storedCopy) || null,
     isReading: isCopyNeeded && storedCopy === undefined,
+  };
+};
+
+/** Returns when the data of `query` was loaded, if a later request has failed to replace it. */
+export const getStaleDataTime = (query: QueryState): string | undefined =>
+  query.isError && !query.isFetchNextPageError && query.fulfilledTimeStamp
+    ? new Date(query.fulfilledTimeStamp).toISOString()
+    : undefined;
+
+/** Returns what a screen shows for `query`: its `data`, or else the copy stored under `name`. */
+export const useOfflineData = <Data>(
+  name: string | null,
+  data: Data | undefined,
+  query: QueryState,
+): OfflineData<Data> => {
+  const {copy, isReading} = useOfflineCopy(name, data, query.error);
+  const shownData = data ?? copy?.data;
+
+  return {
+    data: shownData,
+    savedAt: copy?.savedAt ?? getStaleDataTime(query),
+    hasFailed: shownData === undefined && query.isError && !isReading,
   };
 };

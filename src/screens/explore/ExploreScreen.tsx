@@ -43,7 +43,7 @@ const EmptyCommunity = () => {
 
 export const ExploreScreen = () => {
   const {t} = useTranslation();
-  const {trends, savedAt, hasFailed, refetch} = useTrends();
+  const {data: trends, savedAt, hasFailed, refetch} = useTrends();
   const refresh = useRefresh(refetch);
   const countingSheet = useSheet();
   const scrollRef = useRef<ScrollView>(null);

@@ -20,7 +20,7 @@ import {useTrends} from './useTrends';
 
 const ProjectRanking = () => {
   const {t} = useTranslation();
-  const {trends, savedAt, hasFailed, refetch} = useTrends();
+  const {data: trends, savedAt, hasFailed, refetch} = useTrends();
   const refresh = useRefresh(refetch);
   const openTab = useOpenTab();
 

@@ -28,6 +28,7 @@ export const ProjectCarousel = ({projects}: ProjectCarouselProps) => (
     windowSize={5}
     snapToInterval={TILE_COVER_SIZE.width + TILE_GAP}
     decelerationRate="fast"
+    scrollsToTop={false}
     showsHorizontalScrollIndicator={false}
     style={styles.carousel}
     contentContainerStyle={styles.content}

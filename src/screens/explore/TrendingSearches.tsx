@@ -21,7 +21,7 @@ const COLOR_ROW_COUNT = 2;
 /** The top brands and colors, for the focused search bar. Its parent supplies the screen margin. */
 export const TrendingSearches = ({onSelect}: TrendingSearchesProps) => {
   const {t} = useTranslation();
-  const {trends} = useTrends();
+  const {data: trends} = useTrends();
   if (!trends?.brands.length) {
     return null;
   }

@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
 import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
+import {createDeferred} from '../../../dev/testing/createDeferred';
 import {buildBrandTrend, buildTrends} from '../../../dev/testing/exampleTrends';
 import {renderApp, restartApp} from '../../../dev/testing/renderApp';
 
@@ -21,12 +22,11 @@ const pullToRefresh = () =>
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
 test('a skeleton shows until the trends arrive', async () => {
-  let resolveResponse;
-  const response = new Promise(resolve => (resolveResponse = resolve));
-  await renderExplore(() => response);
+  const response = createDeferred();
+  await renderExplore(() => response.promise);
   const skeleton = screen.getByRole('progressbar', {name: 'Loading'});
 
-  resolveResponse(buildTrends());
+  response.resolve(buildTrends());
 
   await waitFor(() => expect(skeleton).not.toBeOnTheScreen());
 });

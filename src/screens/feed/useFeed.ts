@@ -6,7 +6,7 @@ import {loadNextPage, type Paging} from '../../components/PagingFooter';
 import {useFeedPagesInfiniteQuery} from '../../lib/api/feedApi';
 import type {FeedPage} from '../../lib/api/generated';
 import {useAppSelector} from '../../lib/hooks/store';
-import {useOfflineCopy} from '../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../lib/hooks/useOfflineCopy';
 import {selectIsSignedIn} from '../../lib/store/sessionSlice';
 import type {FeedParams} from '../../navigation/types';
 
@@ -63,21 +63,20 @@ export const useFeed = (params: FeedParams): Feed => {
   const result = useFeedPagesInfiniteQuery(params);
   const loadedPages = result.currentData?.pages;
   const pages = usePagesAcrossSignIn(params, loadedPages, result);
-  const {copy, isReading} = useOfflineCopy(
-    isEmpty(params) ? 'feed' : null,
-    loadedPages?.[0],
-    result.error,
+  const {
+    data: firstPage,
+    savedAt,
+    hasFailed,
+  } = useOfflineData(isEmpty(params) ? 'feed' : null, loadedPages?.[0], result);
+  const shownPages = useMemo(
+    () => pages ?? (firstPage && [firstPage]),
+    [firstPage, pages],
   );
-  const copiedPages = useMemo(() => (copy ? [copy.data] : undefined), [copy]);
 
-  const hasRefreshFailed = result.isError && !result.isFetchNextPageError;
   return {
-    pages: pages ?? copiedPages,
-    hasFailed: result.isError && !isReading,
-    savedAt:
-      hasRefreshFailed && result.fulfilledTimeStamp
-        ? new Date(result.fulfilledTimeStamp).toISOString()
-        : copy?.savedAt,
+    pages: shownPages,
+    hasFailed,
+    savedAt,
     paging: result,
     refresh: () => result.refetch({refetchCachedPages: false}),
   };

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
 
 import {buildErrorResponse} from '../../../../dev/fakes/FakeServer';
 import {
@@ -142,6 +143,17 @@ test('Retry loads the queue after a failure', async () => {
   await pressButton(user, 'Retry');
 
   expect(await screen.findByText('Cable Hat')).toBeOnTheScreen();
+});
+
+test('a failed refresh marks the queue as a saved copy', async () => {
+  const queue = buildQueue([buildFlaggedProject()]);
+  const {server} = await openList(/^Reported/, {'GET /flags': () => queue});
+  await screen.findByText('Cable Hat');
+  server.setHandler('GET /flags', () => buildErrorResponse(503));
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Saved copy · Just now')).toBeOnTheScreen();
 });
 
 test('Unhide takes the project out of the Hidden list', async () => {

@@ -9,6 +9,10 @@ import {LoadError} from '../../../components/LoadError';
 import {OfflineCopyBanner} from '../../../components/OfflineCopyBanner';
 import {PagedList} from '../../../components/PagedList';
 import type {Paging} from '../../../components/PagingFooter';
+import {
+  getStaleDataTime,
+  type QueryState,
+} from '../../../lib/hooks/useOfflineCopy';
 import {useSheet} from '../../../lib/hooks/useSheet';
 import {sizes, spacing} from '../../../styles/tokens';
 import {DecisionSheet} from './DecisionSheet';
@@ -21,10 +25,8 @@ export interface ModerationCardProps<Item> {
   onDecide: (decision: Decision) => void;
 }
 
-interface PagedQuery<Item> extends Paging {
+interface PagedQuery<Item> extends Paging, QueryState {
   currentData?: {pages: {items: Item[]}[]};
-  fulfilledTimeStamp?: number;
-  isFetchNextPageError: boolean;
   refetch: () => PromiseLike<unknown>;
 }
 
@@ -53,15 +55,12 @@ export const ModerationList = <Item,>({
     );
   }
 
-  const hasRefreshFailed = query.isError && !query.isFetchNextPageError;
+  const savedAt = getStaleDataTime(query);
   return (
     <>
-      {hasRefreshFailed && query.fulfilledTimeStamp !== undefined && (
+      {savedAt !== undefined && (
         <View style={styles.banner}>
-          <OfflineCopyBanner
-            savedAt={new Date(query.fulfilledTimeStamp).toISOString()}
-            onRetry={query.refetch}
-          />
+          <OfflineCopyBanner savedAt={savedAt} onRetry={query.refetch} />
         </View>
       )}
       <PagedList

@@ -6,6 +6,7 @@ import {moderationApi} from '../../../lib/api/moderationApi';
 import {useAppDispatch} from '../../../lib/hooks/store';
 import {useErrorMessage} from '../../../lib/hooks/useErrorMessage';
 import {useToast} from '../../../lib/hooks/useToast';
+import {UNTRACKED} from '../../../lib/services/requests';
 
 const ENDPOINTS = {
   dismiss: moderationApi.endpoints.dismissFlags,
@@ -35,7 +36,7 @@ export const useDecisionSender = (): DecisionSender => {
   const sendDecision = async ({action, project}: Decision) => {
     setBusyProjectIds(ids => [...ids, project.id]);
     const {error} = await dispatch(
-      ENDPOINTS[action].initiate({projectId: project.id}, {track: false}),
+      ENDPOINTS[action].initiate({projectId: project.id}, UNTRACKED),
     );
     setBusyProjectIds(ids => without(ids, project.id));
     showToast(error ? getErrorMessage(error) : t(`moderation.${action}.done`));
