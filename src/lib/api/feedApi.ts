@@ -1,4 +1,5 @@
 import {CURSOR_PAGINATION} from './baseApi';
+import {isNotFoundError} from './errors';
 import {
   api,
   type FeedPage,
@@ -15,17 +16,22 @@ const COMMUNITY_CACHING = {
   keepUnusedDataFor: 0,
 } as const;
 
-export const {
-  useFeedPagesInfiniteQuery,
-  useGetProjectQuery,
-  useGetUserProfileQuery,
-  useListSuggestionsQuery,
-  useStepPagesInfiniteQuery,
-  useUserProjectPagesInfiniteQuery,
-} = api
+export const feedApi = api
   .enhanceEndpoints({
     endpoints: {
-      getProject: COMMUNITY_CACHING,
+      getProject: {
+        ...COMMUNITY_CACHING,
+        // A 404 reloads the lists that still show the project, but not this query.
+        providesTags: (_project, error) =>
+          isNotFoundError(error) ? [] : ['Community'],
+        onQueryStarted: (_args, {dispatch, queryFulfilled}) => {
+          queryFulfilled.catch(({error}) => {
+            if (isNotFoundError(error)) {
+              dispatch(api.util.invalidateTags(['Community']));
+            }
+          });
+        },
+      },
       getUserProfile: COMMUNITY_CACHING,
       listSuggestions: COMMUNITY_CACHING,
     },
@@ -58,3 +64,12 @@ export const {
       }),
     }),
   });
+
+export const {
+  useFeedPagesInfiniteQuery,
+  useGetProjectQuery,
+  useGetUserProfileQuery,
+  useListSuggestionsQuery,
+  useStepPagesInfiniteQuery,
+  useUserProjectPagesInfiniteQuery,
+} = feedApi;
