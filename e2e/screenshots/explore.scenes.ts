@@ -111,6 +111,57 @@ scene(
   },
 );
 
+scene(
+  'States of the Top 20',
+  async ({openExplore, phone, page, t, captureScreen}) => {
+    const captureRanking = async name => {
+      await phone.pressButton(t('explore.projects.showTop20'));
+      await captureScreen(name);
+      await phone.pressButton(t('common.back'));
+    };
+    await openExplore();
+    await phone.getByText('Malabrigo').waitFor();
+
+    await page.route('/explore', route => route.abort());
+    await captureRanking('explore-top-20-offline');
+
+    await page.route('/explore', route => route.fulfill({json: buildTrends()}));
+    await captureRanking('explore-top-20-empty');
+  },
+);
+
+// The screen opens with Explore's response, so it has no data only after a change of user.
+scene(
+  'The Top 20 after a sign-in',
+  async ({phone, page, server, t, captureScreen}) => {
+    const {session} = await server.getAccount('firststitch');
+    const user = {...session.user, ...phone.profileOverrides};
+    await page.route('/auth/code', route => route.fulfill({json: {}}));
+    await page.route('/auth/verify', route =>
+      route.fulfill({json: {...session, user}}),
+    );
+    await phone.launchApp();
+    await phone.pressButton(t('auth.browse'));
+    await phone.openTab(t('common.tabs.Explore'));
+    await phone.pressButton(t('explore.projects.showTop20'));
+    await phone.pressButton(/Harbour Yoke/);
+    await phone.pressButton(t('works.detail.options'));
+    await phone.pressButton(t('feed.flag.action'));
+
+    await page.route('/explore', route => route.abort());
+    await phone.fillField(t('auth.email'), user.email);
+    await phone.pressButton(t('auth.sendCode'));
+    await phone.fillField(t('auth.code.label'), '123456');
+    await phone.getByRole('heading', 'Harbour Yoke').waitFor();
+    await phone.pressButton(t('common.back'));
+    await captureScreen('explore-top-20-error');
+
+    await page.route('/explore', () => {});
+    await phone.pressButton(t('common.retry'));
+    await captureScreen('explore-top-20-loading');
+  },
+);
+
 scene('Trending searches', async ({openExplore, phone, t, captureScreen}) => {
   await openExplore();
   await phone.openTab(t('common.tabs.Feed'));

@@ -21,6 +21,8 @@ const stallRequest = () => {};
 const changeResponse = changeJson => async route =>
   route.fulfill({json: changeJson(await (await route.fetch()).json())});
 
+const removeItems = feed => ({...feed, items: [], nextCursor: null});
+
 scene(
   'Feed and search',
   async ({phone, t, openFeed, searchField, captureScreen}) => {
@@ -85,10 +87,7 @@ scene('Feed states', async ({phone, page, t, openFeed, captureScreen}) => {
   await phone.pressButton(t('common.retry'));
   await captureScreen('feed-loading');
 
-  await page.route(
-    FEED_URL,
-    changeResponse(feed => ({...feed, items: [], nextCursor: null})),
-  );
+  await page.route(FEED_URL, changeResponse(removeItems));
   await openFeed();
   await captureScreen('feed-empty');
 
@@ -99,6 +98,28 @@ scene('Feed states', async ({phone, page, t, openFeed, captureScreen}) => {
   await openFeed();
   await captureScreen('feed-offline');
 });
+
+scene(
+  'The end of the feed',
+  async ({phone, page, t, openFeed, captureScreen}) => {
+    const nextPageUrl = /\/feed\?cursor=/;
+    await page.route(
+      FEED_URL,
+      changeResponse(feed => ({...feed, items: feed.items.slice(0, 1)})),
+    );
+    await page.route(nextPageUrl, route => route.abort());
+    await openFeed();
+    await phone
+      .getByRole('button', t('common.retry'))
+      .evaluate(button => button.scrollIntoView());
+    await captureScreen('feed-load-more-error');
+
+    await page.route(nextPageUrl, changeResponse(removeItems));
+    await phone.pressButton(t('common.retry'));
+    await phone.getByText(t('feed.end')).waitFor();
+    await captureScreen('feed-end');
+  },
+);
 
 scene(
   'Feed with the longest texts',
@@ -152,7 +173,7 @@ scene(
     await openFeed();
 
     await page.route(PROJECT_URL, route =>
-      route.fulfill({status: 404, json: {}}),
+      route.fulfill({status: 404, json: {error: {code: 'project_not_found'}}}),
     );
     await captureLinkedScreen('Harbour Yoke', 'feed-project-unavailable');
 

@@ -59,10 +59,16 @@ scene(
   },
 );
 
-scene('An empty queue', async ({openQueue, page, captureScreen}) => {
+scene('Empty lists', async ({openQueue, phone, page, captureScreen}) => {
   await replaceQueue(page, []);
+  await page.route('/projects/hidden*', route =>
+    route.fulfill({json: buildPage([])}),
+  );
   await openQueue();
   await captureScreen('moderation-empty');
+
+  await phone.getByRole('radio').last().click();
+  await captureScreen('moderation-hidden-empty');
 });
 
 scene(
