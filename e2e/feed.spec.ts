@@ -78,6 +78,23 @@ test('"Did you mean" leads from a typo to the project', async ({
   await expect(phone.getByText('Brand: Malabrigo')).toBeVisible();
 });
 
+test('a pattern name of 200 characters opens a search that finds its project', async ({
+  phone,
+  server,
+  knitter,
+}) => {
+  const patternName = 'Tidewater'.padEnd(200, ' cables');
+  const project = await knitter.createProject({
+    visibility: 'public',
+    patternName,
+  });
+  await phone.launchApp(await server.getAccount(), `/project/${project.id}`);
+
+  await phone.pressButton(/Tidewater/);
+
+  await expect(phone.getByText('1 record')).toBeVisible();
+});
+
 test('blocking a knitter removes their cards', async ({
   phone,
   server,

@@ -1,9 +1,9 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {ProjectCard} from '../lib/api/generated';
 import {useColumnWidth} from '../lib/hooks/useColumnWidth';
+import {usePushScreen} from '../navigation/usePushScreen';
 import {radii, sizes, spacing} from '../styles/tokens';
 import {AppPressable} from './AppPressable';
 import {AppText} from './AppText';
@@ -26,13 +26,11 @@ export const TILE_GRID_STYLE = {
 
 export const CommunityProjectTile = memo(
   ({project, caption}: CommunityProjectTileProps) => {
-    const navigation = useNavigation();
+    const pushScreen = usePushScreen();
     const width = useColumnWidth(2, TILE_GAP);
 
     const openProject = () =>
-      navigation.dispatch(
-        StackActions.push('ProjectDetail', {projectId: project.id}),
-      );
+      pushScreen('ProjectDetail', {projectId: project.id});
 
     return (
       <View style={styles.tile}>

@@ -63,12 +63,35 @@ test.each([
 
 test('a project that may not be seen is shown as unavailable', async () => {
   await renderDetail({
-    'GET /projects/:projectId': () => buildErrorResponse(404),
+    'GET /projects/:projectId': () =>
+      buildErrorResponse(404, 'project_not_found'),
   });
 
   expect(
     await screen.findByText("This project isn't available"),
   ).toBeOnTheScreen();
+});
+
+test('an unavailable project is requested once', async () => {
+  const {server} = await renderDetail({
+    'GET /projects/:projectId': () =>
+      buildErrorResponse(404, 'project_not_found'),
+  });
+
+  await screen.findByText("This project isn't available");
+
+  expect(server.listRequests('GET /projects/:projectId')).toHaveLength(1);
+});
+
+test("a link's project id is escaped in the request path", async () => {
+  const {server} = await renderFeed({
+    initialRoute: 'ProjectDetail',
+    params: {projectId: '../feed'},
+  });
+
+  await screen.findByText("Can't load right now");
+
+  expect(server.listRequests('GET /projects/..%2Ffeed')).toHaveLength(1);
 });
 
 test('Retry loads steps that failed', async () => {

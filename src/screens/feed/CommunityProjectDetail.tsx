@@ -69,8 +69,10 @@ export const CommunityProjectDetail = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menu = useSheet<MenuSubject>();
-  const projectResult = useGetProjectQuery({projectId});
-  const stepsResult = useStepPagesInfiniteQuery(projectId);
+  // `projectId` can come from a link, so it may hold `/` or `?`.
+  const encodedId = encodeURIComponent(projectId);
+  const projectResult = useGetProjectQuery({projectId: encodedId});
+  const stepsResult = useStepPagesInfiniteQuery(encodedId);
   const project = projectResult.currentData;
   const steps = useMemo(
     () => stepsResult.currentData?.pages.flatMap(page => page.items) ?? [],

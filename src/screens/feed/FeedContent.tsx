@@ -50,13 +50,11 @@ export const FeedContent = ({feed, search}: FeedContentProps) => {
     return feed.hasFailed ? <LoadError onRetry={refresh} /> : <FeedSkeleton />;
   }
 
-  if (firstPage.items.length === 0) {
-    return search.isActive ? (
-      <NoMatches correction={firstPage.correction} search={search} />
-    ) : (
-      <EmptyFeed feed={feed} />
-    );
-  }
+  const emptyState = search.isActive ? (
+    <NoMatches correction={firstPage.correction} search={search} />
+  ) : (
+    <EmptyFeed feed={feed} />
+  );
 
   return (
     <>
@@ -65,7 +63,11 @@ export const FeedContent = ({feed, search}: FeedContentProps) => {
           <OfflineCopyBanner savedAt={savedAt} onRetry={refresh} />
         </View>
       ) : null}
-      <FeedList pages={pages} feed={feed} search={search} />
+      {firstPage.items.length > 0 ? (
+        <FeedList pages={pages} feed={feed} search={search} />
+      ) : (
+        emptyState
+      )}
     </>
   );
 };

@@ -3,7 +3,12 @@ import {ScrollView} from 'react-native';
 
 import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
 import {buildProjectCard, buildYarn} from '../../../dev/testing/exampleData';
-import {buildFeedPage, renderFeed} from '../../../dev/testing/feedTesting';
+import {
+  buildFeedPage,
+  pullToRefresh,
+  renderFeed,
+  scrollToEnd,
+} from '../../../dev/testing/feedTesting';
 import {restartApp} from '../../../dev/testing/renderApp';
 
 const FIRST_PAGE = buildFeedPage([buildProjectCard()], {nextCursor: 'page-2'});
@@ -11,14 +16,6 @@ const LAST_PAGE = buildFeedPage([buildProjectCard({title: 'Harbour Yoke'})]);
 
 const renderCard = fields =>
   renderFeed({page: buildFeedPage([buildProjectCard(fields)])});
-
-const scrollToEnd = async () =>
-  fireEvent(await screen.findByTestId('feed-list'), 'endReached');
-
-const pullToRefresh = async () => {
-  const list = await screen.findByTestId('feed-list');
-  await act(() => list.props.refreshControl.props.onRefresh());
-};
 
 describe('a card', () => {
   test('shows the latest note', async () => {
@@ -55,6 +52,34 @@ describe('a card', () => {
 
     await screen.findByRole('button', {name: 'Retry'});
     expect(server.listRequests('GET /projects/hat')).toHaveLength(1);
+  });
+
+  test('leaves the feed once its project is found to be unavailable', async () => {
+    const {pressButton, server, user} = await renderFeed({
+      handlers: {
+        'GET /projects/:projectId': () =>
+          buildErrorResponse(404, 'project_not_found'),
+      },
+    });
+    const title = await screen.findByText('Cable Hat');
+    server.setHandler('GET /feed', () => buildFeedPage([]));
+
+    await user.press(title);
+    await pressButton('Go back');
+
+    expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
+  });
+
+  test("opens one knitter's page after a double tap on the nickname", async () => {
+    const {pressButton} = await renderFeed();
+    const nickname = await screen.findByText('northloop');
+
+    fireEvent.press(nickname);
+    fireEvent.press(nickname);
+    await screen.findByText("Can't load right now");
+    await pressButton('Back');
+
+    expect(await screen.findByText('Cable Hat')).toBeOnTheScreen();
   });
 
   test('filters the feed by the brand and color of a pressed yarn', async () => {
@@ -152,6 +177,16 @@ describe('without a connection', () => {
     act(() => platform.device.setOnline(false));
 
     await pullToRefresh();
+
+    expect(await screen.findByText('Saved copy · Just now')).toBeOnTheScreen();
+  });
+
+  test('"Check again" marks an empty feed as a saved copy', async () => {
+    const {platform, pressButton} = await renderFeed({page: buildFeedPage([])});
+    await screen.findByText('Nothing shared yet');
+    act(() => platform.device.setOnline(false));
+
+    await pressButton('Check again');
 
     expect(await screen.findByText('Saved copy · Just now')).toBeOnTheScreen();
   });

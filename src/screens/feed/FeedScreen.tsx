@@ -36,7 +36,12 @@ export const FeedScreen = (screenProps: TabScreenProps<'Feed'>) => {
         {params.q && !isStartPanelVisible ? (
           <SuggestionChips queryText={params.q} search={search} />
         ) : null}
-        {isActive && <ActiveFilters search={search} count={count} />}
+        {isActive && (
+          <ActiveFilters
+            search={search}
+            count={isStartPanelVisible ? null : count}
+          />
+        )}
       </View>
       <View style={styles.content}>
         {/* The list stays mounted under the panel, so it keeps its scroll position. */}

@@ -29,5 +29,5 @@ export const HighlightedText = ({
 
 const useStyles = createThemedStyles(colors => ({
   marker: {color: colors.warning, backgroundColor: colors.warningContainer},
-  bold: typography.label,
+  bold: {fontFamily: typography.label.fontFamily},
 }));

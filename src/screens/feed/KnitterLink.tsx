@@ -1,4 +1,3 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -6,6 +5,7 @@ import {AppPressable} from '../../components/AppPressable';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import type {UserSummary} from '../../lib/api/generated';
+import {usePushScreen} from '../../navigation/usePushScreen';
 import {sizes} from '../../styles/tokens';
 
 interface KnitterLinkProps {
@@ -16,13 +16,11 @@ interface KnitterLinkProps {
 /** An avatar and nickname that open the user's page. */
 export const KnitterLink = ({user, avatarSize}: KnitterLinkProps) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
 
   return (
     <AppPressable
-      onPress={() =>
-        navigation.dispatch(StackActions.push('Knitter', {userId: user.id}))
-      }
+      onPress={() => pushScreen('Knitter', {userId: user.id})}
       style={styles.link}>
       <Avatar user={user} size={avatarSize} />
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.nickname}>

@@ -14,6 +14,7 @@ import {Photo} from '../../../components/Photo';
 import type {ProjectCard} from '../../../lib/api/generated';
 import {useColumnWidth} from '../../../lib/hooks/useColumnWidth';
 import {useLike} from '../../../lib/hooks/useLike';
+import {useRequireSignIn} from '../../../lib/hooks/useRequireSignIn';
 import {radii, spacing} from '../../../styles/tokens';
 import {HeartBurst} from './HeartBurst';
 import {SwatchCover} from './SwatchCover';
@@ -92,13 +93,15 @@ const PhotoPager = ({project, onPress}: PhotoCarouselProps) => {
 /** A card's swipeable photos, or its swatch. One tap calls `onPress`; two taps like the project. */
 export const PhotoCarousel = ({project, onPress}: PhotoCarouselProps) => {
   const width = useColumnWidth();
-  const {isLiked, isOwnProject, setIsLiked} = useLike(project);
+  const {isOwnProject, setIsLiked} = useLike(project);
+  const requireSignIn = useRequireSignIn();
   const [doubleTapCount, setDoubleTapCount] = useState(0);
 
-  const handleTap = useDoubleTap(onPress, () => {
+  const likeProject = () => {
     setDoubleTapCount(count => count + 1);
     setIsLiked(true);
-  });
+  };
+  const handleTap = useDoubleTap(onPress, () => requireSignIn(likeProject));
   const handlePress = isOwnProject ? onPress : handleTap;
 
   return (
@@ -114,7 +117,7 @@ export const PhotoCarousel = ({project, onPress}: PhotoCarouselProps) => {
           <SwatchCover project={project} width={width} />
         </Pressable>
       )}
-      {isLiked && doubleTapCount > 0 && <HeartBurst key={doubleTapCount} />}
+      {doubleTapCount > 0 && <HeartBurst key={doubleTapCount} />}
     </View>
   );
 };

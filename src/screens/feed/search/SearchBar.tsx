@@ -26,7 +26,7 @@ export const SearchBar = ({
   const {filterCount, isStartPanelVisible, params, submit, text} = search;
 
   const handleCancel = () => submit({...params, q: undefined});
-  useAndroidBack(isStartPanelVisible, handleCancel);
+  useAndroidBack(search.isEditing || text !== '', handleCancel);
 
   const handleSubmit = () => {
     submit({...params, q: text});

@@ -1,5 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
 
+import {createDeferred} from '../../../../dev/testing/createDeferred';
 import {buildProjectCard} from '../../../../dev/testing/exampleData';
 import {
   buildFeedPage,
@@ -53,22 +55,19 @@ describe('typing', () => {
   });
 
   test('keeps later results when an earlier response arrives late', async () => {
-    let resolveSlowResponse;
-    const slowResponse = new Promise(resolve => {
-      resolveSlowResponse = resolve;
-    });
+    const slowResponse = createDeferred();
     const socksPage = buildFeedPage([buildProjectCard({title: 'Socks'})]);
     await renderFeed({
       params: {q: 'hat'},
       handlers: {
         'GET /feed': ({query}) =>
-          query.q === 'hat' ? slowResponse : socksPage,
+          query.q === 'hat' ? slowResponse.promise : socksPage,
       },
     });
     await submitSearch('socks');
 
     await act(async () =>
-      resolveSlowResponse(buildFeedPage([buildProjectCard()])),
+      slowResponse.resolve(buildFeedPage([buildProjectCard()])),
     );
 
     const lateCard = screen.findByText('Cable Hat', {}, {timeout: 200});
@@ -208,4 +207,21 @@ test('Cancel returns from the focused field to the feed', async () => {
   await pressButton('Cancel');
 
   expect(await screen.findByText('Cable Hat')).toBeOnTheScreen();
+});
+
+describe("Android's back gesture", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('clears the search text', async () => {
+    await renderFeed();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await submitSearch('mohair');
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    await screen.findByText("You're all caught up.");
+    expect(getSearchField()).toHaveDisplayValue('');
+  });
 });

@@ -30,8 +30,8 @@ export interface FeedSearch {
 }
 
 /** A pattern name that opens a search can exceed the limit; its beginning still matches. */
-const toQueryText = (text = ''): string =>
-  Array.from(text.trim()).slice(0, limits.FeedQuery.q.maxLength).join('');
+const truncateQuery = (text = ''): string =>
+  Array.from(text).slice(0, limits.FeedQuery.q.maxLength).join('');
 
 /** Keeps the search in the route's params, so other screens start one by navigating. */
 export const useFeedSearch = ({
@@ -39,11 +39,11 @@ export const useFeedSearch = ({
   route,
 }: TabScreenProps<'Feed'>): FeedSearch => {
   const {addRecentSearch} = useRecentSearches();
+  const routeText = truncateQuery(route.params?.q);
   const params = useMemo<FeedParams>(
-    () => pickBy({...route.params, q: toQueryText(route.params?.q)}),
-    [route.params],
+    () => pickBy({...route.params, q: routeText.trim()}),
+    [route.params, routeText],
   );
-  const routeText = route.params?.q ?? '';
   const [text, setText] = useState(routeText);
   const [previousRouteText, setPreviousRouteText] = useState(routeText);
   const [isEditing, setIsEditing] = useState(false);
@@ -62,13 +62,13 @@ export const useFeedSearch = ({
 
   const submit = useCallback(
     (newParams: FeedParams) => {
-      const queryText = toQueryText(newParams.q);
+      const queryText = truncateQuery(newParams.q).trim();
       if (queryText) {
         addRecentSearch(queryText);
       }
       scheduleSearch.cancel();
-      navigation.replaceParams(newParams);
-      setText(newParams.q ?? '');
+      navigation.replaceParams({...newParams, q: queryText});
+      setText(queryText);
       setIsEditing(false);
       Keyboard.dismiss();
     },
