@@ -38,7 +38,10 @@ export const NativeHtmlView = ({
 }: HtmlViewProps) => {
   const [fontFaces, setFontFaces] = useState<string | null>(null);
   const [restartCount, setRestartCount] = useState(0);
-  const source = useMemo(() => ({html: html + fontFaces}), [fontFaces, html]);
+  const source = useMemo(
+    () => ({html: html.replace('</head>', `${fontFaces}</head>`)}),
+    [fontFaces, html],
+  );
 
   useEffect(() => {
     // If a font file is unreadable, the page still shows, in the system font.
