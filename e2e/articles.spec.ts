@@ -132,6 +132,31 @@ test('replacing the newer version of another editor saves over it', async ({
     .toMatchObject({title: 'Mine', revision: 3});
 });
 
+test('an article that another editor deleted is saved again with a new cover', async ({
+  phone,
+  editor,
+}) => {
+  const {id} = await createArticle(editor);
+  await openEditorArea(phone, editor);
+  await phone.pressButton(/A winter of mittens/);
+  await phone.fillField('Title', 'Mine');
+  await editor.sendRequest('DELETE', `/articles/${id}`);
+
+  await phone.pressButton('Save');
+  await phone.pressButton('Save as a new article');
+  await phone.getByText(/^Another editor removed this photo/).waitFor();
+  await phone.pressButton('Change cover');
+  await phone.pickPhotos('Choose from library');
+  await phone
+    .getByText(/^Another editor removed this photo/)
+    .waitFor({state: 'hidden'});
+  await phone.pressButton('Save');
+
+  await expect
+    .poll(() => editor.sendRequest('GET', '/editor/articles'))
+    .toMatchObject({items: [{title: 'Mine'}]});
+});
+
 test('saving again after a lost response leaves one article with the latest title', async ({
   phone,
   editor,

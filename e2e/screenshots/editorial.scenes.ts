@@ -53,6 +53,9 @@ scene(
 
     await phone.getByText(t('articles.untitled')).click();
     await captureScreen('editorial-restored');
+
+    await phone.pressButton(t('common.cancel'));
+    await captureScreen('editorial-discard');
   },
 );
 
@@ -96,6 +99,9 @@ scene('Article editor', async ({phone, server, t, page, captureScreen}) => {
   await scrollToCenter(phone.getByText(t('editorial.photo.change')));
   await captureScreen('editorial-image-block');
 
+  await phone.pressButton(
+    t('common.removeItem', {label: t('editorial.list.item', {position: 2})}),
+  );
   await scrollToCenter(phone.getByText(t('editorial.list.addItem')));
   await captureScreen('editorial-list-block');
 
@@ -112,6 +118,41 @@ scene('Article editor', async ({phone, server, t, page, captureScreen}) => {
     .waitFor();
   await captureScreen('editorial-preview');
 });
+
+scene(
+  'Article editor states',
+  async ({phone, server, t, page, language, captureScreen}) => {
+    const stalledRoute = new Promise(resolve =>
+      page.route(ARTICLE_URL, resolve),
+    );
+    await openEditorArea({phone, server, t});
+    await phone.pressButton(/Harbour/);
+    await captureScreen('editorial-editor-loading');
+
+    await (
+      await stalledRoute
+    ).fulfill({status: 404, json: {error: {code: 'article_not_found'}}});
+    await phone.getByText(t('editorial.deletedElsewhere.title')).waitFor();
+    await captureScreen('editorial-editor-not-found');
+
+    await phone.pressButton(t('common.back'));
+    await phone.pressButton(t('editorial.newArticle'));
+    await phone.fillField(
+      t('editorial.field.title'),
+      buildLongText(language, 121),
+    );
+    const paragraph = phone.getByRole(
+      'textbox',
+      t('editorial.blockType.paragraph'),
+    );
+    await paragraph.fill(buildLongText(language, 80));
+    await paragraph.press('ControlOrMeta+a');
+    await phone.getByRole('checkbox', t('editorial.format.isItalic')).click();
+    await phone.pressButton(t('common.save'));
+    await scrollToCenter(paragraph);
+    await captureScreen('editorial-editor-long');
+  },
+);
 
 scene(
   'Failed article saves',

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
 import {buildArticle} from '../../../dev/testing/exampleArticles';
@@ -8,6 +8,7 @@ import {
   buildUser,
 } from '../../../dev/testing/exampleData';
 import {renderApp, restartApp} from '../../../dev/testing/renderApp';
+import {navigationRef} from '../../navigation/linking';
 
 const ROUTE = {initialRoute: 'ArticleDetail', params: {articleId: 'mittens'}};
 
@@ -156,4 +157,15 @@ test.each([
   expect(screen.queryAllByRole('button', {name: 'Edit'})).toHaveLength(
     expectedCount,
   );
+});
+
+test('an article that opens above the article editor has no Edit button', async () => {
+  const {user} = await renderArticle({account: buildUser({role: 'editor'})});
+  await user.press(await screen.findByRole('button', {name: 'Edit'}));
+  await screen.findByLabelText('Title');
+
+  await act(async () => navigationRef.navigate('ArticleDetail', ROUTE.params));
+  await findBody();
+
+  expect(screen.queryByRole('button', {name: 'Edit'})).not.toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useNavigationState} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -34,6 +34,10 @@ const PublishedArticle = ({article, banner}: PublishedArticleProps) => {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const isEditor = useAppSelector(selectIsEditor);
+  // A link can open this screen above the editor. Two forms would overwrite each other's stored edit.
+  const isEditing = useNavigationState(state =>
+    state.routes.some(route => route.name === 'ArticleEditor'),
+  );
   const details = useArticleDetails(article);
   const author = article.author?.nickname ?? t('articles.editors');
 
@@ -46,7 +50,7 @@ const PublishedArticle = ({article, banner}: PublishedArticleProps) => {
       details={joinDetails([t('articles.byline', {author}), details])}
       banner={banner}
       onPatternPress={q => openTab({screen: 'Feed', params: {q}})}
-      onEdit={isEditor ? openEditor : undefined}>
+      onEdit={isEditor && !isEditing ? openEditor : undefined}>
       <MoreArticles articleId={article.id} />
     </ArticleReader>
   );

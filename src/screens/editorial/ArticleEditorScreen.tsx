@@ -13,7 +13,7 @@ import {isNotFoundError} from '../../lib/api/errors';
 import type {RootState} from '../../lib/store/rootReducer';
 import type {RootScreenProps} from '../../navigation/types';
 import {ArticleEditor} from './articleEditor/ArticleEditor';
-import {selectStoredEdits} from './articleEdits';
+import {selectStoredEdit} from './articleEdits';
 import {CardListSkeleton} from './CardListSkeleton';
 
 /** Continues the stored edit of an article if there is one, and otherwise fetches the article. */
@@ -22,11 +22,10 @@ export const ArticleEditorScreen = ({
 }: RootScreenProps<'ArticleEditor'>) => {
   const {t} = useTranslation();
   const store = useStore<RootState>();
-  const {articleId} = route.params;
+  // A press on a second row during the transition changes the params of this same screen.
+  const [articleId] = useState(route.params.articleId);
   const [restoredEdit] = useState(() =>
-    selectStoredEdits(store.getState()).find(
-      edit => edit.articleId === articleId,
-    ),
+    articleId ? selectStoredEdit(store.getState(), articleId) : undefined,
   );
   const isFetchNeeded = articleId !== undefined && !restoredEdit;
   const {

@@ -17,7 +17,7 @@ export const ArticlePreviewScreen = ({
   return (
     <ArticleReader
       article={route.params.article}
-      details={t('editorial.preview.details')}
+      details={route.params.details ?? t('editorial.preview.details')}
       onPatternPress={explainPatternCard}
     />
   );

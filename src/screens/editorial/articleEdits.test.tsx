@@ -1,8 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
 import {buildArticle} from '../../../dev/testing/exampleArticles';
 import {restartApp} from '../../../dev/testing/renderApp';
 import {renderArticleEditor} from '../../../dev/testing/renderArticleEditor';
+import {navigationRef} from '../../navigation/linking';
 
 const restartInEditorArea = platform =>
   restartApp(platform, {initialRoute: 'EditorArea'});
@@ -63,6 +65,83 @@ test('"Finish later" keeps the writing of a failed save', async () => {
   await restartInEditorArea(platform);
 
   expect(await screen.findByText('Written on the train')).toBeOnTheScreen();
+});
+
+test('"Finish later" keeps the writing after Cancel', async () => {
+  const {user, platform, pressButton, waitUntilClosed} =
+    await renderArticleEditor();
+  await user.paste(screen.getByLabelText('Title'), 'Written on the train');
+  await pressButton('Cancel');
+
+  await pressButton('Finish later');
+  await waitUntilClosed();
+  await restartInEditorArea(platform);
+
+  expect(await screen.findByText('Written on the train')).toBeOnTheScreen();
+});
+
+test('the editor ignores a second article that is opened while it loads', async () => {
+  const {platform, server} = await renderArticleEditor();
+  let resolveResponse;
+  const response = new Promise(resolve => {
+    resolveResponse = resolve;
+  });
+  server.setHandler('GET /articles/:articleId', ({params}) =>
+    response.then(() => buildArticle({title: params.articleId})),
+  );
+  await restartApp(platform, {
+    initialRoute: 'ArticleEditor',
+    params: {articleId: 'first'},
+  });
+
+  await act(async () =>
+    navigationRef.navigate('ArticleEditor', {articleId: 'second'}),
+  );
+  resolveResponse();
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('first');
+});
+
+describe('saving a deleted article as a new one', () => {
+  const renderDeletedArticle = async () => {
+    const editor = await renderArticleEditor(buildArticle());
+    editor.server.setHandler('PATCH /articles/:articleId', () =>
+      buildErrorResponse(404, 'article_not_found'),
+    );
+    await editor.user.paste(screen.getByLabelText('Title'), 'Mine');
+    await editor.pressButton('Save');
+    return editor;
+  };
+
+  test('leaves no stored edit on success', async () => {
+    const {platform, pressButton, waitUntilClosed} =
+      await renderDeletedArticle();
+
+    await pressButton('Save as a new article');
+    await waitUntilClosed();
+    await restartInEditorArea(platform);
+
+    expect(await screen.findByText('A winter of mittens')).toBeOnTheScreen();
+    expect(screen.queryByText('Mine')).not.toBeOnTheScreen();
+  });
+
+  test('repeats the same request after a failure and a restart', async () => {
+    const {platform, server, pressButton, findSavedFields} =
+      await renderDeletedArticle();
+    server.setHandler('POST /articles', () =>
+      buildErrorResponse(503, 'database_unavailable'),
+    );
+    await pressButton('Save as a new article');
+    await screen.findByText('Finish later');
+    const [{body: expectedFields}] = server.listRequests('POST /articles');
+    server.setHandler('POST /articles', () => buildArticle());
+    await restartInEditorArea(platform);
+    await pressButton(/Mine/);
+
+    await pressButton('Save');
+
+    expect(await findSavedFields()).toEqual(expectedFields);
+  });
 });
 
 describe('the stored edit is deleted', () => {

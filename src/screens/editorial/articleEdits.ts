@@ -7,7 +7,11 @@ import {v4 as createUuid} from 'uuid';
 import type {ArticleResponse} from '../../lib/api/generated';
 import {listArticlePhotoIds} from '../../lib/domain/articles';
 import type {RootState} from '../../lib/store/rootReducer';
-import {DRAFT_PREFIX} from '../../lib/store/storedValuesSlice';
+import {
+  DRAFT_PREFIX,
+  selectStoredValue,
+  storedValueChanged,
+} from '../../lib/store/storedValuesSlice';
 import {
   type ArticleFormValues,
   EMPTY_FORM_VALUES,
@@ -25,8 +29,7 @@ export interface ArticleEdit {
 
 const EDIT_PREFIX = `${DRAFT_PREFIX}article/`;
 
-export const getEditName = (articleId: string): string =>
-  EDIT_PREFIX + articleId;
+const getEditName = (articleId: string): string => EDIT_PREFIX + articleId;
 
 /** Starts an edit of `article`, or of a new article. */
 export const createEdit = (article?: ArticleResponse): ArticleEdit => ({
@@ -51,6 +54,25 @@ export const updateEdit = (
     photoIds: difference(listArticlePhotoIds(values), savedPhotoIds),
   };
 };
+
+/**
+ * Returns `edit` with a new article id. Under a deleted article's id, revisions would start again
+ * at 1, and an older edit with an equal `baseRevision` would overwrite the article without a conflict.
+ */
+export const toNewArticleEdit = (edit: ArticleEdit): ArticleEdit => ({
+  ...edit,
+  articleId: createUuid(),
+  baseRevision: null,
+});
+
+export const storeEdit = (edit: ArticleEdit) =>
+  storedValueChanged({name: getEditName(edit.articleId), value: edit});
+
+export const deleteStoredEdit = (articleId: string) =>
+  storedValueChanged({name: getEditName(articleId), value: null});
+
+export const selectStoredEdit = (state: RootState, articleId: string) =>
+  selectStoredValue(state, getEditName(articleId)) as ArticleEdit | undefined;
 
 export const selectStoredEdits = createSelector(
   (state: RootState) => state.storedValues,

@@ -2,7 +2,6 @@ import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotate
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useNavigation} from '@react-navigation/native';
 import cloneDeep from 'lodash/cloneDeep';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,33 +12,26 @@ import {EditorScreen} from '../../../components/EditorScreen';
 import {ListRow} from '../../../components/ListRow';
 import {PhotoPickerSheets} from '../../../components/PhotoPickerSheets';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
-import type {ArticleResponse} from '../../../lib/api/generated';
 import {useSheet} from '../../../lib/hooks/useSheet';
-import {type ArticleEdit, createEdit} from '../articleEdits';
+import {useCloseEditor} from '../../../navigation/useCloseEditor';
 import {ArticleFields} from './ArticleFields';
 import {ConflictSheet} from './ConflictSheet';
 import {PublishBar} from './PublishBar';
 import {useArticleEditor} from './useArticleEditor';
+import type {ArticleFormSource} from './useArticleForm';
 import {useArticlePhotoPicker} from './useArticlePhotoPicker';
 import {useRelativeScroll} from './useRelativeScroll';
 
-/** With neither prop, the editor starts a new article. Later changes of the props are ignored. */
-interface ArticleEditorProps {
-  article?: ArticleResponse;
-  restoredEdit?: ArticleEdit;
-}
-
-export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
+export const ArticleEditor = ({article, restoredEdit}: ArticleFormSource) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const closeEditor = useCloseEditor();
   const deleteSheet = useSheet();
-  const [initialEdit] = useState(() => restoredEdit ?? createEdit(article));
-  const editor = useArticleEditor(initialEdit, restoredEdit !== undefined);
-  const {form} = editor;
+  const editor = useArticleEditor({article, restoredEdit});
+  const {form, isNew} = editor;
   const picker = useArticlePhotoPicker();
   const {scrollBy, scrollViewProps} = useRelativeScroll();
   const isBusy = editor.isSending || picker.importCount > 0;
-  const isNew = initialEdit.baseRevision === null;
 
   const openPreview = () =>
     navigation.navigate('ArticlePreview', {
@@ -51,8 +43,13 @@ export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
       title={t(isNew ? 'editorial.newArticle' : 'editorial.editArticle')}
       hasChanges={editor.hasChanges}
       isSaveDisabled={isBusy}
-      onSave={() => editor.saveArticle(initialEdit.baseRevision)}
-      onDiscard={editor.deleteStoredEdit}>
+      isSending={editor.isSending}
+      discardAlternative={{
+        label: t('editorial.finishLater'),
+        onPress: closeEditor,
+      }}
+      onSave={editor.saveArticle}
+      onDiscard={editor.discardChanges}>
       <View style={[styles.form, isBusy && styles.busyForm]}>
         <ScreenScrollView {...scrollViewProps}>
           {restoredEdit && (
@@ -80,7 +77,8 @@ export const ArticleEditor = ({article, restoredEdit}: ArticleEditorProps) => {
       <PhotoPickerSheets picker={picker} />
       <ConflictSheet
         controller={editor.conflictSheet}
-        onSave={editor.saveArticle}
+        onReplace={editor.replaceRevision}
+        onSaveAsNew={editor.saveAsNewArticle}
       />
       <ConfirmSheet
         controller={deleteSheet}

@@ -1,20 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {Sheet} from '../../../components/Sheet';
 import {useFormatters} from '../../../lib/hooks/useFormatters';
 import type {PayloadSheetController} from '../../../lib/hooks/useSheet';
 import type {Conflict} from './sendEdit';
 
 interface ConflictSheetProps {
   controller: PayloadSheetController<Conflict>;
-  onSave: (baseRevision: number | null) => void;
+  onReplace: (revision: number) => void;
+  onSaveAsNew: () => void;
 }
 
-export const ConflictSheet = ({controller, onSave}: ConflictSheetProps) => {
+export const ConflictSheet = ({
+  controller,
+  onReplace,
+  onSaveAsNew,
+}: ConflictSheetProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatRelativeTime} = useFormatters();
@@ -27,45 +29,34 @@ export const ConflictSheet = ({controller, onSave}: ConflictSheetProps) => {
         message={t('editorial.deletedElsewhere.message')}
         confirmLabel={t('editorial.deletedElsewhere.confirm')}
         cancelLabel={t('common.discard.cancel')}
-        onConfirm={() => onSave(null)}
+        onConfirm={onSaveAsNew}
       />
     );
   }
 
-  const article = controller.payload.latestArticle;
-  const buttons = (
-    <>
-      <Button
-        label={t('editorial.conflict.replace')}
-        variant="destructive"
-        onPress={() => controller.close(() => onSave(article.revision))}
-      />
-      <Button
-        label={t('editorial.conflict.read')}
-        variant="secondary"
-        onPress={() =>
-          controller.close(() =>
-            navigation.navigate('ArticlePreview', {article}),
-          )
-        }
-      />
-      <Button
-        label={t('common.discard.cancel')}
-        variant="secondary"
-        onPress={controller.close}
-      />
-    </>
-  );
+  const {latestArticle} = controller.payload;
+
+  const openLatestArticle = () =>
+    navigation.navigate('ArticlePreview', {
+      article: latestArticle,
+      details: t('editorial.conflict.details', {
+        time: formatRelativeTime(latestArticle.updatedAt),
+      }),
+    });
 
   return (
-    <Sheet
+    <ConfirmSheet
       controller={controller}
       title={t('editorial.conflict.title')}
-      footer={buttons}>
-      <AppText color="textMuted">{t('editorial.conflict.message')}</AppText>
-      <AppText variant="label" color="textMuted">
-        {t('editorial.savedAt', {time: formatRelativeTime(article.updatedAt)})}
-      </AppText>
-    </Sheet>
+      message={t('editorial.conflict.message')}
+      confirmLabel={t('editorial.conflict.replace')}
+      cancelLabel={t('common.discard.cancel')}
+      alternative={{
+        label: t('editorial.conflict.read'),
+        onPress: openLatestArticle,
+      }}
+      isDestructive
+      onConfirm={() => onReplace(latestArticle.revision)}
+    />
   );
 };

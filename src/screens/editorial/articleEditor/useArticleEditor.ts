@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import type {FieldPath} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -9,10 +10,10 @@ import {useErrorMessage} from '../../../lib/hooks/useErrorMessage';
 import {useSheet} from '../../../lib/hooks/useSheet';
 import {useToast} from '../../../lib/hooks/useToast';
 import {useCloseEditor} from '../../../navigation/useCloseEditor';
-import {type ArticleEdit, updateEdit} from '../articleEdits';
+import {type ArticleEdit, deleteStoredEdit, updateEdit} from '../articleEdits';
 import type {ArticleFormValues} from './articleForm';
 import {type Conflict, sendEdit} from './sendEdit';
-import {useArticleForm} from './useArticleForm';
+import {type ArticleFormSource, useArticleForm} from './useArticleForm';
 
 // Matches, for example, `bodyJson.2.paragraph.spans.0.url`, whose form field is `bodyJson.2.spans`.
 const LINK_PATH = /^(bodyJson\.\d+)\.\w+\.(\w+)\.\d+\.url$/;
@@ -20,10 +21,7 @@ const LINK_PATH = /^(bodyJson\.\d+)\.\w+\.(\w+)\.\d+\.url$/;
 const toFormPath = (requestPath: string) =>
   requestPath.replace(LINK_PATH, '$1.$2') as FieldPath<ArticleFormValues>;
 
-export const useArticleEditor = (
-  initialEdit: ArticleEdit,
-  isRestored: boolean,
-) => {
+export const useArticleEditor = (source: ArticleFormSource) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -31,13 +29,19 @@ export const useArticleEditor = (
   const getErrorMessage = useErrorMessage();
   const conflictSheet = useSheet<Conflict>();
   const [sendDeletion, {isLoading: isDeleting}] = useDeleteArticleMutation();
-  const {form, hasChanges, deleteStoredEdit} = useArticleForm(
-    initialEdit,
-    isRestored,
-  );
+  const {form, baseEdit, hasChanges, switchToNewArticle} =
+    useArticleForm(source);
 
-  const finishEditing = (notice: string) => {
-    deleteStoredEdit();
+  // On a small screen, the keyboard and the save error together would cover the whole form.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      form.clearErrors('root'),
+    );
+    return () => subscription.remove();
+  }, [form]);
+
+  const finishEditing = (articleId: string, notice: string) => {
+    dispatch(deleteStoredEdit(articleId));
     showToast(notice);
     closeEditor();
   };
@@ -72,6 +76,7 @@ export const useArticleEditor = (
         conflictSheet.open(conflict);
       } else {
         finishEditing(
+          edit.articleId,
           t(
             edit.values.published
               ? 'editorial.notice.published'
@@ -84,30 +89,35 @@ export const useArticleEditor = (
     }
   };
 
-  /** Validates the form, and saves it as the revision after `baseRevision`. */
-  const saveArticle = (baseRevision: number | null) =>
+  /** Validates the form, and saves `edit` with the form's values. */
+  const submitForm = (edit: ArticleEdit) =>
     form.handleSubmit(
-      values => saveEdit({...updateEdit(initialEdit, values), baseRevision}),
+      values => saveEdit(updateEdit(edit, values)),
       errors =>
         showToast(errors.published?.message ?? t('common.validation.summary')),
     )();
 
   const deleteArticle = async () => {
-    const {error} = await sendDeletion({articleId: initialEdit.articleId});
+    const {articleId} = baseEdit;
+    const {error} = await sendDeletion({articleId});
     if (error && !isNotFoundError(error)) {
       showToast(getErrorMessage(error));
     } else {
-      finishEditing(t('editorial.notice.deleted'));
+      finishEditing(articleId, t('editorial.notice.deleted'));
     }
   };
 
   return {
     form,
+    isNew: baseEdit.baseRevision === null,
     hasChanges,
     isSending: form.formState.isSubmitting || isDeleting,
     conflictSheet,
-    saveArticle,
+    saveArticle: () => submitForm(baseEdit),
+    saveAsNewArticle: () => submitForm(switchToNewArticle()),
+    replaceRevision: (baseRevision: number) =>
+      submitForm({...baseEdit, baseRevision}),
     deleteArticle,
-    deleteStoredEdit,
+    discardChanges: () => dispatch(deleteStoredEdit(baseEdit.articleId)),
   };
 };

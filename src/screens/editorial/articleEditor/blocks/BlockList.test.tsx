@@ -194,6 +194,18 @@ test('pasted lines become list items', async () => {
   expect(await saveBlocks()).toMatchObject([{items: ['Soak', 'Pin', 'Dry']}]);
 });
 
+test('Undo restores a removed list item at its position', async () => {
+  const expectedBlocks = [
+    {type: 'list', isOrdered: true, items: ['Soak', 'Pin', 'Dry']},
+  ];
+  const {pressButton, saveBlocks} = await renderBlocks(expectedBlocks);
+  await pressButton('Remove Item 2');
+
+  await pressButton(/Undo/);
+
+  expect(await saveBlocks()).toEqual(expectedBlocks);
+});
+
 test('a paragraph over the limit shows its error', async () => {
   const {user, pressButton} = await renderBlocks([PARAGRAPH]);
   await user.paste(screen.getByLabelText('Paragraph'), 'k'.repeat(5001));

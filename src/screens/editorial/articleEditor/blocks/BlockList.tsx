@@ -1,11 +1,9 @@
-import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../../components/AppText';
-import {Banner} from '../../../../components/Banner';
 import type {ArticleBlock} from '../../../../lib/domain/articles';
 import {spacing} from '../../../../styles/tokens';
 import {ARTICLE_LIMITS, type ArticleForm} from '../articleForm';
@@ -13,16 +11,13 @@ import type {ArticlePhotoPicker} from '../useArticlePhotoPicker';
 import {AddBlockButton} from './AddBlockButton';
 import {BlockCard} from './BlockCard';
 import {BlockFields} from './BlockFields';
+import {UndoBanner} from './UndoBanner';
+import {useDeletionHistory} from './useDeletionHistory';
 
 export interface BlockListProps {
   form: ArticleForm;
   picker: ArticlePhotoPicker;
   scrollBy: (distance: number) => void;
-}
-
-interface Deletion {
-  index: number;
-  block: ArticleBlock;
 }
 
 const BLOCK_GAP = spacing.medium;
@@ -34,9 +29,10 @@ export const BlockList = ({form, picker, scrollBy}: BlockListProps) => {
     control,
     name: 'bodyJson',
   });
-  // Newest first. Undoing one deletion offers the one before it.
-  const [deletions, setDeletions] = useState<Deletion[]>([]);
-  const [latestDeletion] = deletions;
+  const {latestDeletion, recordDeletion, undoDeletion} =
+    useDeletionHistory<ArticleBlock>((index, block) =>
+      insert(index, block, {shouldFocus: false}),
+    );
   const heightsRef = useRef(new Map<string | undefined, number>());
   const isFull = fields.length >= ARTICLE_LIMITS.bodyJson.maxItems;
 
@@ -48,16 +44,8 @@ export const BlockList = ({form, picker, scrollBy}: BlockListProps) => {
   };
 
   const deleteBlock = (index: number) => {
-    setDeletions([
-      {index, block: form.getValues(`bodyJson.${index}`)},
-      ...deletions,
-    ]);
+    recordDeletion(index, form.getValues(`bodyJson.${index}`));
     remove(index);
-  };
-
-  const undoDeletion = ({index, block}: Deletion) => {
-    setDeletions(deletions.slice(1));
-    insert(index, block, {shouldFocus: false});
   };
 
   const rows = fields.map(({id, type}, index) => (
@@ -81,15 +69,10 @@ export const BlockList = ({form, picker, scrollBy}: BlockListProps) => {
   ));
   if (latestDeletion && !isFull) {
     const undoBanner = (
-      <Banner
+      <UndoBanner
         key="undo"
-        icon={faRotateLeft}
-        tone="primary"
-        message={t('editorial.block.deleted', {
-          type: t(`editorial.blockType.${latestDeletion.block.type}`),
-        })}
-        detail={t('editorial.block.undo')}
-        onPress={() => undoDeletion(latestDeletion)}
+        name={t(`editorial.blockType.${latestDeletion.value.type}`)}
+        onUndo={undoDeletion}
       />
     );
     rows.splice(latestDeletion.index, 0, undoBanner);

@@ -13,6 +13,8 @@ import {SegmentedControl} from '../../../../components/SegmentedControl';
 import {spacing} from '../../../../styles/tokens';
 import {type BlockFormProps, MAX_LIST_ITEM_COUNT} from '../articleForm';
 import {BlockTextInput} from './BlockTextInput';
+import {UndoBanner} from './UndoBanner';
+import {useDeletionHistory} from './useDeletionHistory';
 
 export const ListFields = ({control, path}: BlockFormProps) => {
   const {t} = useTranslation();
@@ -24,6 +26,10 @@ export const ListFields = ({control, path}: BlockFormProps) => {
   const items = field.value;
   const inputRefs = useRef<(TextInput | null)[]>([]);
   const [focusRequest, setFocusRequest] = useState<{index: number}>();
+  const {latestDeletion, recordDeletion, undoDeletion} =
+    useDeletionHistory<string>((index, item) =>
+      field.onChange([...items.slice(0, index), item, ...items.slice(index)]),
+    );
 
   useEffect(() => {
     if (focusRequest) {
@@ -47,8 +53,15 @@ export const ListFields = ({control, path}: BlockFormProps) => {
     setFocusRequest({index: items.length});
   };
 
-  const removeItem = (index: number) =>
+  const removeItem = (index: number, item: string) => {
+    if (item.trim() !== '') {
+      recordDeletion(index, item);
+    }
     field.onChange(items.filter((_item, itemIndex) => itemIndex !== index));
+  };
+
+  const getItemLabel = (index: number) =>
+    t('editorial.list.item', {position: index + 1});
 
   return (
     <>
@@ -63,7 +76,7 @@ export const ListFields = ({control, path}: BlockFormProps) => {
       />
       <View>
         {items.map((item, index) => {
-          const label = t('editorial.list.item', {position: index + 1});
+          const label = getItemLabel(index);
           return (
             <View key={index} style={styles.item}>
               <AppText
@@ -87,7 +100,7 @@ export const ListFields = ({control, path}: BlockFormProps) => {
                 iconSize={14}
                 color="textMuted"
                 label={t('common.removeItem', {label})}
-                onPress={() => removeItem(index)}
+                onPress={() => removeItem(index, item)}
               />
             </View>
           );
@@ -103,6 +116,12 @@ export const ListFields = ({control, path}: BlockFormProps) => {
           style={styles.addButton}
         />
       </View>
+      {latestDeletion && (
+        <UndoBanner
+          name={getItemLabel(latestDeletion.index)}
+          onUndo={undoDeletion}
+        />
+      )}
     </>
   );
 };
