@@ -1,5 +1,6 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 
+import {accountApi} from '../api/accountApi';
 import {feedApi} from '../api/feedApi';
 import type {ProjectCard} from '../api/generated';
 
@@ -18,7 +19,8 @@ interface LikesState {
 type LikeAction = PayloadAction<{projectId: string; isLiked: boolean}>;
 
 const {feedPages, getProject, userProjectPages} = feedApi.endpoints;
-const LIST_ENDPOINTS = [feedPages, userProjectPages];
+const {likedProjects} = accountApi.endpoints;
+const LIST_ENDPOINTS = [feedPages, likedProjects, userProjectPages];
 
 const isQueryPending = isAnyOf(
   getProject.matchPending,

@@ -61,7 +61,10 @@ export const FeedScreen = (screenProps: TabScreenProps<'Feed'>) => {
 };
 
 const styles = StyleSheet.create({
-  controls: {paddingHorizontal: sizes.screenMargin},
+  controls: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.tiny,
+  },
   topControls: {paddingTop: spacing.small},
   content: {flex: 1},
 });
