@@ -149,7 +149,7 @@ scene(
     await paragraph.press('ControlOrMeta+a');
     await phone.getByRole('checkbox', t('editorial.format.isItalic')).click();
     await phone.pressButton(t('common.save'));
-    await scrollToCenter(paragraph);
+    await scrollToCenter(phone.getByText(t('articles.kind.interview')));
     await captureScreen('editorial-editor-long');
   },
 );

@@ -89,6 +89,7 @@ const QuoteFields = ({control, path}: BlockFormProps) => {
         control={control}
         name={`${path}.attribution`}
         label={t('editorial.field.attribution')}
+        isWrapping
         autoCapitalize="words"
       />
     </>
@@ -144,6 +145,7 @@ const PatternFactsFields = ({control, path}: BlockFormProps) => {
           name={`${path}.${fact}`}
           label={t(`articles.facts.${fact}`)}
           placeholder={t(`editorial.placeholder.${fact}`)}
+          isWrapping
         />
       ))}
     </>
