@@ -16,6 +16,9 @@ interface BasicsSectionProps extends ProjectSectionProps {
   isNewProject: boolean;
 }
 
+const isEndStatus = (status: ProjectStatus): boolean =>
+  status === 'finished' || status === 'frogged';
+
 export const BasicsSection = ({form, isNewProject}: BasicsSectionProps) => {
   const {t} = useTranslation();
   const {control} = form;
@@ -26,14 +29,19 @@ export const BasicsSection = ({form, isNewProject}: BasicsSectionProps) => {
     rules: {deps: ['endDate']},
   });
   const endDate = useController({control, name: 'endDate'});
+  const hasSavedEndDate = Boolean(form.formState.defaultValues?.endDate);
 
   const handleStatusChange = (newStatus: ProjectStatus) => {
+    const previousStatus = status.field.value;
     status.field.onChange(newStatus);
-    if (newStatus === 'finished' || newStatus === 'frogged') {
+    if (isEndStatus(newStatus)) {
       endDate.field.onChange(getFinishDate(form.getValues(), getToday()));
+    } else if (isEndStatus(previousStatus) && !hasSavedEndDate) {
+      // Otherwise a status that was picked by mistake would leave its end date behind.
+      endDate.field.onChange(null);
     }
     const isStarting =
-      status.field.value === 'planned' && newStatus === 'in_progress';
+      previousStatus === 'planned' && newStatus === 'in_progress';
     if (isStarting && !startDate.field.value && !endDate.field.value) {
       startDate.field.onChange(getToday());
     }

@@ -142,6 +142,16 @@ test('finishing with a cleared end date still sends the day of the tap', async (
   expect((await saveAndGetFields(platform)).endDate).toBe(getToday());
 });
 
+test('changing the status back before saving removes the filled end date', async () => {
+  const {platform} = await renderDiary('ProjectEditor');
+  await fillField('Title', 'Train Socks');
+  await changeStatus('finished');
+
+  await changeStatus('in_progress');
+
+  expect(await saveAndGetFields(platform)).toEqual({title: 'Train Socks'});
+});
+
 test('reopening a finished project keeps its end date', async () => {
   const {platform} = await renderDiary('ProjectEditor', {project: FINISHED});
 
