@@ -36,7 +36,7 @@ export const hasBlockContent = (block: ArticleBlock): boolean => {
   }
 };
 
-export const listImagePhotoIds = (blocks: ArticleBlock[]): string[] =>
+const listImagePhotoIds = (blocks: ArticleBlock[]): string[] =>
   blocks.flatMap(block => (block.type === 'image' ? block.photoId : []));
 
 /** Returns the cover, then the body's photos in reading order. */

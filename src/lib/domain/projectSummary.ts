@@ -1,7 +1,7 @@
 import {type CalendarDate, countCalendarDays} from './dates';
 import type {Project, Step} from './diary';
 
-export interface DatedPhoto {
+interface DatedPhoto {
   photoId: string;
   date: CalendarDate;
 }

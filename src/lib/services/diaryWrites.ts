@@ -18,7 +18,7 @@ import {type WriteBatch, writesEnqueued} from '../store/queueSlice';
 import type {AppThunk} from '../store/types';
 import {commitAction} from './persistence';
 
-export type Resolutions = Omit<WriteBatch, 'writes'>;
+type Resolutions = Omit<WriteBatch, 'writes'>;
 
 /** Queues an upload for each photo of `write` that is not in `attachedPhotoIds`, then `write`. */
 const enqueueWrite = (
