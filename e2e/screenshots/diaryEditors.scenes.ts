@@ -1,10 +1,12 @@
+import times from 'lodash/times';
+
 import {
   BLUE_YARN,
   openNewProject,
   openSeededProject,
   scrollDown,
 } from './diaryArrangements';
-import {scene} from './scene';
+import {buildLongText, scene} from './scene';
 
 scene('Project editor', async ({phone, server, page, t, captureScreen}) => {
   await openSeededProject(phone, server, 'Cable Hat');
@@ -39,6 +41,8 @@ scene('Project editor errors', async ({phone, server, t, captureScreen}) => {
   await captureScreen('diary-editor-yarn-errors');
 
   await phone.pressButton(t('common.close'));
+  await captureScreen('diary-editor-yarn-discard');
+
   await phone.pressButton(t('common.discard.confirm'));
   await phone.pressButton(t('common.save'));
   await captureScreen('diary-editor-errors');
@@ -97,3 +101,26 @@ scene('Failed photo', async ({phone, server, page, t, captureScreen}) => {
   await phone.getByRole('button', t('common.save')).waitFor();
   await captureScreen('diary-step-failed-photo');
 });
+
+scene(
+  'Step with six photos and the longest note',
+  async ({phone, server, page, language, t, captureScreen}) => {
+    const account = await server.getAccount();
+    const project = await account.createProject();
+    const photos = await Promise.all(times(6, () => account.uploadPhoto()));
+    await account.createStep(project, {
+      note: buildLongText(language, 1000),
+      rowsAdded: 10_000,
+      photoIds: photos.map(({id}) => id),
+    });
+    await phone.launchApp(account, `/project/${project.id}`);
+    await phone.getByRole('button', t('works.step.options')).waitFor();
+    await scrollDown(page, 3000);
+    await captureScreen('diary-project-full-step');
+
+    await phone.pressButton(t('works.step.options'));
+    await phone.pressButton(t('works.step.edit'));
+    await phone.getByRole('button', t('common.save')).waitFor();
+    await captureScreen('diary-step-full');
+  },
+);
