@@ -90,20 +90,20 @@ const UnavailableArticle = () => {
 export const ArticleDetailScreen = ({
   route,
 }: RootScreenProps<'ArticleDetail'>) => {
-  const {article, isUnavailable, isLoading, copySavedAt, refetch} = useArticle(
+  const {article, isUnavailable, savedAt, hasFailed, refetch} = useArticle(
     route.params.articleId,
   );
 
   if (article && !isUnavailable) {
-    const banner = copySavedAt && (
-      <OfflineCopyBanner savedAt={copySavedAt} onRetry={refetch} />
+    const banner = savedAt && (
+      <OfflineCopyBanner savedAt={savedAt} onRetry={refetch} />
     );
     return (
       <PublishedArticle key={article.id} article={article} banner={banner} />
     );
   }
 
-  if (isLoading) {
+  if (!isUnavailable && !hasFailed) {
     return <LoadingArticle />;
   }
 

@@ -66,7 +66,7 @@ const EmptyArticleList = ({
 };
 
 export const ArticleList = ({filters, onClearFilters}: ArticleListProps) => {
-  const {query, articles, isLoading, copySavedAt} = useArticleList(filters);
+  const {query, articles, savedAt, hasFailed} = useArticleList(filters);
   const listRef = useRef<FlashListRef<ArticleSummary>>(null);
   useScrollToTop(listRef);
 
@@ -75,24 +75,24 @@ export const ArticleList = ({filters, onClearFilters}: ArticleListProps) => {
   const isLeadStory = (index: number) => hasLeadStory && index === 0;
 
   if (!articles) {
-    return isLoading ? (
-      <ArticleListSkeleton hasLeadStory={hasLeadStory} />
-    ) : (
+    return hasFailed ? (
       <LoadError onRetry={query.refetch} />
+    ) : (
+      <ArticleListSkeleton hasLeadStory={hasLeadStory} />
     );
   }
 
   return (
     <>
-      {copySavedAt && (
+      {savedAt && (
         <View style={styles.banner}>
-          <OfflineCopyBanner savedAt={copySavedAt} onRetry={query.refetch} />
+          <OfflineCopyBanner savedAt={savedAt} onRetry={query.refetch} />
         </View>
       )}
       {articles.length === 0 ? (
         <EmptyArticleList
           filters={filters}
-          isLoading={isLoading}
+          isLoading={query.isFetching}
           onClearFilters={onClearFilters}
           onRefresh={query.refetch}
         />

@@ -1,9 +1,9 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {AppPressable} from '../../components/AppPressable';
 import type {ArticleSummary} from '../../lib/api/generated';
 import {useColumnWidth} from '../../lib/hooks/useColumnWidth';
+import {usePushScreen} from '../../navigation/usePushScreen';
 import {radii, spacing} from '../../styles/tokens';
 import {
   ArticleCover,
@@ -18,14 +18,8 @@ interface ArticleTeaserProps {
 }
 
 const useOpenArticle = (articleId: string): (() => void) => {
-  const navigation = useNavigation();
-
-  // After the first tap of a double tap, this screen is no longer focused.
-  return () => {
-    if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.push('ArticleDetail', {articleId}));
-    }
-  };
+  const pushScreen = usePushScreen();
+  return () => pushScreen('ArticleDetail', {articleId});
 };
 
 export const LeadStory = ({article}: ArticleTeaserProps) => {

@@ -94,6 +94,16 @@ test('Retry loads the list after a failure', async () => {
   expect(await screen.findByText('Tideline Studio')).toBeOnTheScreen();
 });
 
+test('a failed refresh marks the list as a saved copy', async () => {
+  const {user, platform} = await renderArticles(() => buildPage([]));
+  const button = await screen.findByRole('button', {name: 'Check again'});
+  platform.device.isOnline = false;
+
+  await user.press(button);
+
+  expect(await screen.findByText(/^Saved copy/)).toBeOnTheScreen();
+});
+
 test('the list shows offline after a restart', async () => {
   await renderStoredList();
 

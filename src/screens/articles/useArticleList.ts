@@ -5,7 +5,7 @@ import {
   useListArticlePagesInfiniteQuery,
 } from '../../lib/api/articlesApi';
 import {isTextMatch} from '../../lib/domain/textSearch';
-import {useOfflineCopy} from '../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../lib/hooks/useOfflineCopy';
 
 export const NO_FILTERS: ArticleFilters = {kind: null, q: ''};
 
@@ -21,21 +21,18 @@ export const useArticleList = ({kind, q}: ArticleFilters) => {
   );
 
   const isFiltered = kind !== null || q !== '';
-  const {copy, isReading} = useOfflineCopy(
+  const {data, savedAt, hasFailed} = useOfflineData(
     isFiltered && fetchedArticles ? null : 'articles',
     fetchedArticles,
-    query.error,
-  );
-  const storedArticles = copy?.data.filter(
-    article =>
-      (kind === null || article.kind === kind) &&
-      isTextMatch([article.title], q),
-  );
-
-  return {
     query,
-    articles: fetchedArticles ?? storedArticles,
-    isLoading: query.isFetching || isReading,
-    copySavedAt: copy?.savedAt,
-  };
+  );
+  const articles =
+    fetchedArticles ??
+    data?.filter(
+      article =>
+        (kind === null || article.kind === kind) &&
+        isTextMatch([article.title], q),
+    );
+
+  return {query, articles, savedAt, hasFailed};
 };

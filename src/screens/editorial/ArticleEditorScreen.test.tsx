@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 
 import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
+import {createDeferred} from '../../../dev/testing/createDeferred';
 import {buildArticle, buildImage} from '../../../dev/testing/exampleArticles';
 import {renderArticleEditor} from '../../../dev/testing/renderArticleEditor';
 import {navigationRef} from '../../navigation/linking';
@@ -76,11 +77,8 @@ describe('saving', () => {
   test('going back during a save does not offer to discard it', async () => {
     const {user, server, pressButton, waitUntilClosed} =
       await renderArticleEditor();
-    let resolveResponse;
-    const response = new Promise(resolve => {
-      resolveResponse = resolve;
-    });
-    server.setHandler('POST /articles', () => response);
+    const response = createDeferred();
+    server.setHandler('POST /articles', () => response.promise);
     await user.paste(screen.getByLabelText('Title'), 'A first yoke');
     await pressButton('Save');
 
@@ -88,7 +86,7 @@ describe('saving', () => {
 
     expect(screen.getByText('Saving…')).toBeOnTheScreen();
     expect(screen.queryByText('Discard')).not.toBeOnTheScreen();
-    resolveResponse(buildArticle());
+    response.resolve(buildArticle());
     await waitUntilClosed();
   });
 

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {buildErrorResponse} from '../../../dev/fakes/FakeServer';
+import {createDeferred} from '../../../dev/testing/createDeferred';
 import {buildArticle} from '../../../dev/testing/exampleArticles';
 import {restartApp} from '../../../dev/testing/renderApp';
 import {renderArticleEditor} from '../../../dev/testing/renderArticleEditor';
@@ -82,12 +83,9 @@ test('"Finish later" keeps the writing after Cancel', async () => {
 
 test('the editor ignores a second article that is opened while it loads', async () => {
   const {platform, server} = await renderArticleEditor();
-  let resolveResponse;
-  const response = new Promise(resolve => {
-    resolveResponse = resolve;
-  });
+  const response = createDeferred();
   server.setHandler('GET /articles/:articleId', ({params}) =>
-    response.then(() => buildArticle({title: params.articleId})),
+    response.promise.then(() => buildArticle({title: params.articleId})),
   );
   await restartApp(platform, {
     initialRoute: 'ArticleEditor',
@@ -97,7 +95,7 @@ test('the editor ignores a second article that is opened while it loads', async 
   await act(async () =>
     navigationRef.navigate('ArticleEditor', {articleId: 'second'}),
   );
-  resolveResponse();
+  response.resolve();
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('first');
 });

@@ -7,23 +7,23 @@ import {
 } from '../../../lib/api/articlesApi';
 import {isNotFoundError} from '../../../lib/api/errors';
 import {useAppDispatch} from '../../../lib/hooks/store';
-import {useOfflineCopy} from '../../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../../lib/hooks/useOfflineCopy';
 
 /** Loads an article from the server, or else from the copy that was stored when it was last read. */
 export const useArticle = (articleId: string) => {
   const dispatch = useAppDispatch();
-  const {currentData, error, isFetching, refetch} = useGetArticleQuery(
+  const query = useGetArticleQuery(
     {articleId: encodeURIComponent(articleId)},
     {refetchOnMountOrArgChange: true},
   );
-  const {copy, isReading} = useOfflineCopy(
-    `article/${articleId}`,
-    currentData,
-    error,
-  );
-  const article = currentData ?? copy?.data;
+  const {
+    data: article,
+    savedAt,
+    hasFailed,
+  } = useOfflineData(`article/${articleId}`, query.currentData, query);
   // The server returns a draft to an editor, who sees here what a reader sees.
-  const isUnavailable = isNotFoundError(error) || article?.published === false;
+  const isUnavailable =
+    isNotFoundError(query.error) || article?.published === false;
 
   useEffect(() => {
     if (isUnavailable) {
@@ -31,11 +31,5 @@ export const useArticle = (articleId: string) => {
     }
   }, [dispatch, isUnavailable]);
 
-  return {
-    article,
-    isUnavailable,
-    isLoading: isFetching || isReading,
-    copySavedAt: copy?.savedAt,
-    refetch,
-  };
+  return {article, isUnavailable, savedAt, hasFailed, refetch: query.refetch};
 };
