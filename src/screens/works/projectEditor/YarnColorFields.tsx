@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {ColorFamilyPicker} from '../../../components/ColorFamilyPicker';
-import {Field} from '../../../components/Field';
+import {Field, FieldError} from '../../../components/Field';
 import {FieldRow} from '../../../components/FieldRow';
 import {FormTextField} from '../../../components/FormTextField';
 import {YarnSwatch} from '../../../components/YarnSwatch';
@@ -72,8 +72,9 @@ export const YarnColorFields = ({form}: YarnFieldsProps) => {
         label={joinDetails([
           t('works.yarn.family'),
           family && t(`knitting.colorFamily.${family}`),
-        ])}
-        error={familyState.error?.message}>
+        ])}>
+        {/* Below the swatches, the message would be out of view on a small phone. */}
+        <FieldError message={familyState.error?.message} />
         <ColorFamilyPicker value={family} onChange={familyField.onChange} />
       </Field>
       <Field label={t('works.yarn.shades')}>

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useController, useForm} from 'react-hook-form';
+import {type FieldErrors, useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
@@ -24,6 +25,13 @@ interface YarnSheetProps {
   onRemove: () => void;
 }
 
+// `colorFamily` has no text input that could take the focus, and the keyboard covers its message.
+const revealErrors = (errors: FieldErrors) => {
+  if (errors.colorFamily) {
+    Keyboard.dismiss();
+  }
+};
+
 /** Render it only while `controller` is open, so that each opening starts a new form. */
 export const YarnSheet = ({
   controller,
@@ -41,8 +49,9 @@ export const YarnSheet = ({
   const {isDirty} = form.formState;
   const weightField = useController({control, name: 'weight'}).field;
 
-  const handleSave = form.handleSubmit(savedYarn =>
-    controller.close(() => onSave(savedYarn)),
+  const handleSave = form.handleSubmit(
+    savedYarn => controller.close(() => onSave(savedYarn)),
+    revealErrors,
   );
 
   const handleDismissRequest = () => {

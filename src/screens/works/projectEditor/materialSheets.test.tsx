@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 
 import {buildYarn} from '../../../../dev/testing/exampleData';
 import {
@@ -96,6 +97,15 @@ test('a yarn without a color asks for a shade or family', async () => {
   expect(
     await screen.findByText('Pick a shade or a colour family.'),
   ).toBeOnTheScreen();
+});
+
+test('a missing color dismisses the keyboard that covers its message', async () => {
+  await renderYarnSheet();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Save yarn');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test.each([
