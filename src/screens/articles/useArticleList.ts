@@ -5,7 +5,7 @@ import {
   useListArticlePagesInfiniteQuery,
 } from '../../lib/api/articlesApi';
 import {isTextMatch} from '../../lib/domain/textSearch';
-import {useOfflineData} from '../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../lib/hooks/useOfflineData';
 
 export const NO_FILTERS: ArticleFilters = {kind: null, q: ''};
 

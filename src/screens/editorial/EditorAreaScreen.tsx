@@ -8,17 +8,17 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {sizes, spacing} from '../../styles/tokens';
 import {EditorArticles} from './EditorArticles';
 import {HiddenProjects} from './moderation/HiddenProjects';
-import {ReportedProjects} from './moderation/ReportedProjects';
-import {useReportedProjectCount} from './moderation/useReportedProjectCount';
+import {FlaggedProjects} from './moderation/FlaggedProjects';
+import {useFlaggedProjectCount} from './moderation/useFlaggedProjectCount';
 
 type Section = 'articles' | 'reported' | 'hidden';
 
 export const EditorAreaScreen = () => {
   const {t} = useTranslation();
   const [section, setSection] = useState<Section>('articles');
-  const projectCount = useReportedProjectCount();
+  const projectCount = useFlaggedProjectCount();
   const reportedLabel = projectCount
-    ? t('editorial.section.reportedCount', {projectCount})
+    ? t('editorial.section.flaggedCount', {projectCount})
     : t('editorial.section.reported');
 
   return (
@@ -37,7 +37,7 @@ export const EditorAreaScreen = () => {
         />
       </View>
       {section === 'articles' && <EditorArticles />}
-      {section === 'reported' && <ReportedProjects />}
+      {section === 'reported' && <FlaggedProjects />}
       {section === 'hidden' && <HiddenProjects />}
     </Screen>
   );

@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 
 import {exploreApi} from '../../lib/api/exploreApi';
 import type {ExploreResponse} from '../../lib/api/generated';
-import {type OfflineData, useOfflineData} from '../../lib/hooks/useOfflineCopy';
+import {type OfflineData, useOfflineData} from '../../lib/hooks/useOfflineData';
 
 interface TrendsResult extends OfflineData<ExploreResponse> {
   refetch: () => PromiseLike<unknown>;

@@ -6,7 +6,7 @@ import {loadNextPage, type Paging} from '../../components/PagingFooter';
 import {useFeedPagesInfiniteQuery} from '../../lib/api/feedApi';
 import type {FeedPage} from '../../lib/api/generated';
 import {useAppSelector} from '../../lib/hooks/store';
-import {useOfflineData} from '../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../lib/hooks/useOfflineData';
 import {selectIsSignedIn} from '../../lib/store/sessionSlice';
 import type {FeedParams} from '../../navigation/types';
 

@@ -14,7 +14,7 @@ import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {useListLikedProjectsQuery} from '../../lib/api/accountApi';
 import type {ProjectCard} from '../../lib/api/generated';
 import {useColumnWidth} from '../../lib/hooks/useColumnWidth';
-import {useOfflineCopy} from '../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../lib/hooks/useOfflineData';
 import {useOpenTab} from '../../navigation/useOpenTab';
 import {radii, spacing} from '../../styles/tokens';
 import {LIKED_PROJECTS_COPY_NAME} from './LikedProjectsScreen';
@@ -88,16 +88,13 @@ const CoverRow = ({projects}: CoverRowProps) => {
 export const LikedProjectsPreview = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {currentData, error, isFetching, refetch} = useListLikedProjectsQuery(
-    {},
-  );
-  const {copy, isReading} = useOfflineCopy(
+  const query = useListLikedProjectsQuery({});
+  const {data, hasFailed} = useOfflineData(
     LIKED_PROJECTS_COPY_NAME,
-    currentData,
-    error,
+    query.currentData,
+    query,
   );
-  const projects = (currentData ?? copy?.data)?.items;
-  const hasFailed = !projects && !isFetching && !isReading;
+  const projects = data?.items;
 
   const seeAllAction = {
     label: t('me.liked.seeAll'),
@@ -113,7 +110,10 @@ export const LikedProjectsPreview = () => {
       {projects && <CoverRow projects={projects} />}
       {!projects && !hasFailed && <CoverRowSkeleton />}
       {hasFailed && (
-        <RetryCard title={t('common.loadError.title')} onRetry={refetch} />
+        <RetryCard
+          title={t('common.loadError.title')}
+          onRetry={query.refetch}
+        />
       )}
     </View>
   );

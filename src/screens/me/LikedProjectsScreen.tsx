@@ -19,7 +19,7 @@ import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {useLikedProjectsInfiniteQuery} from '../../lib/api/accountApi';
 import type {ProjectCard} from '../../lib/api/generated';
 import {useColumnWidth} from '../../lib/hooks/useColumnWidth';
-import {useOfflineCopy} from '../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../lib/hooks/useOfflineData';
 import {useOpenTab} from '../../navigation/useOpenTab';
 import {radii, sizes, spacing} from '../../styles/tokens';
 
@@ -55,18 +55,18 @@ const LikedProjectGrid = () => {
   const openTab = useOpenTab();
   const query = useLikedProjectsInfiniteQuery();
   const pages = query.currentData?.pages;
-  const {copy, isReading} = useOfflineCopy(
-    LIKED_PROJECTS_COPY_NAME,
-    pages?.[0],
-    query.error,
-  );
-  const projects = pages?.flatMap(page => page.items) ?? copy?.data.items;
+  const {
+    data: firstPage,
+    savedAt,
+    hasFailed,
+  } = useOfflineData(LIKED_PROJECTS_COPY_NAME, pages?.[0], query);
+  const projects = pages?.flatMap(page => page.items) ?? firstPage?.items;
 
   if (!projects) {
-    return query.isFetching || isReading ? (
-      <LikedProjectsSkeleton />
-    ) : (
+    return hasFailed ? (
       <LoadError onRetry={query.refetch} />
+    ) : (
+      <LikedProjectsSkeleton />
     );
   }
 
@@ -86,9 +86,9 @@ const LikedProjectGrid = () => {
 
   return (
     <>
-      {copy && (
+      {savedAt && (
         <View style={styles.banner}>
-          <OfflineCopyBanner savedAt={copy.savedAt} onRetry={query.refetch} />
+          <OfflineCopyBanner savedAt={savedAt} onRetry={query.refetch} />
         </View>
       )}
       <PagedList

@@ -18,7 +18,7 @@ import {api, type CurrentUser} from '../../lib/api/generated';
 import {useAppDispatch, useAppSelector} from '../../lib/hooks/store';
 import {selectIsEditor, selectUser} from '../../lib/store/sessionSlice';
 import {spacing} from '../../styles/tokens';
-import {useReportedProjectCount} from '../editorial/moderation/useReportedProjectCount';
+import {useFlaggedProjectCount} from '../editorial/moderation/useFlaggedProjectCount';
 import {useDiaryRefresh} from '../works/useDiaryRefresh';
 import {DiaryCounts} from './DiaryCounts';
 import {LikedProjectsPreview} from './LikedProjectsPreview';
@@ -33,13 +33,13 @@ interface AccountOverviewProps {
 const EditorAreaRow = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const count = useReportedProjectCount();
+  const count = useFlaggedProjectCount();
 
   return (
     <ListRow
       icon={faPenNib}
       title={t('me.editorArea')}
-      value={count ? t('me.reportedCount', {count}) : undefined}
+      value={count ? t('me.flaggedCount', {count}) : undefined}
       onPress={() => navigation.navigate('EditorArea')}
     />
   );

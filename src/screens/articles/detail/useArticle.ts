@@ -7,7 +7,7 @@ import {
 } from '../../../lib/api/articlesApi';
 import {isNotFoundError} from '../../../lib/api/errors';
 import {useAppDispatch} from '../../../lib/hooks/store';
-import {useOfflineData} from '../../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../../lib/hooks/useOfflineData';
 
 /** Loads an article from the server, or else from the copy that was stored when it was last read. */
 export const useArticle = (articleId: string) => {

@@ -12,7 +12,7 @@ import type {Paging} from '../../../components/PagingFooter';
 import {
   getStaleDataTime,
   type QueryState,
-} from '../../../lib/hooks/useOfflineCopy';
+} from '../../../lib/hooks/useOfflineData';
 import {useSheet} from '../../../lib/hooks/useSheet';
 import {sizes, spacing} from '../../../styles/tokens';
 import {DecisionSheet} from './DecisionSheet';

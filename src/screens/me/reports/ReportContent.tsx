@@ -1,6 +1,5 @@
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {faCalendarWeek} from '@fortawesome/free-solid-svg-icons/faCalendarWeek';
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -20,6 +19,7 @@ import type {ReportDetail} from '../../../lib/api/generated';
 import {getPreviousWeekStart} from '../../../lib/domain/reportWeeks';
 import {useSheet} from '../../../lib/hooks/useSheet';
 import {useOpenTab} from '../../../navigation/useOpenTab';
+import {usePushScreen} from '../../../navigation/usePushScreen';
 import {createThemedStyles} from '../../../styles/theme';
 import {radii, sizes, spacing} from '../../../styles/tokens';
 import {NotificationInvitation} from './NotificationInvitation';
@@ -49,16 +49,14 @@ export const ReportContent = ({
   const {formatTotals, formatWeekRange} = useReportTexts();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const openTab = useOpenTab();
   const shareSheet = useSheet();
   const [isScrolled, setIsScrolled] = useState(false);
   const {weekStart, topColorFamily, previousWeek, photos} = report;
 
   const openPreviousWeek = () =>
-    navigation.dispatch(
-      StackActions.push('Report', {weekStart: getPreviousWeekStart(weekStart)}),
-    );
+    pushScreen('Report', {weekStart: getPreviousWeekStart(weekStart)});
 
   return (
     <Screen isFullBleed>

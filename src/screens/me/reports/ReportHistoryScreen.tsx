@@ -12,7 +12,7 @@ import {useReportHistory} from './useReportHistory';
 
 const ReportHistory = () => {
   const {t} = useTranslation();
-  const {query, copy, reports, hasFailed} = useReportHistory();
+  const {query, savedAt, reports, hasFailed} = useReportHistory();
 
   if (hasFailed) {
     return <LoadError onRetry={query.refetch} />;
@@ -35,11 +35,11 @@ const ReportHistory = () => {
         <ReportHistoryItem report={item} newerReport={reports[index - 1]} />
       )}
       ListHeaderComponent={
-        copy && (
-          <OfflineCopyBanner savedAt={copy.savedAt} onRetry={query.refetch} />
-        )
+        savedAt ? (
+          <OfflineCopyBanner savedAt={savedAt} onRetry={query.refetch} />
+        ) : null
       }
-      endMessage={copy ? undefined : t('reports.history.end')}
+      endMessage={savedAt ? undefined : t('reports.history.end')}
       onRefresh={query.refetch}
     />
   );

@@ -15,7 +15,7 @@ import {
   useGetReportQuery,
 } from '../../../lib/api/reportsApi';
 import {useAppSelector} from '../../../lib/hooks/store';
-import {useOfflineCopy} from '../../../lib/hooks/useOfflineCopy';
+import {useOfflineData} from '../../../lib/hooks/useOfflineData';
 import {selectIsSignedIn} from '../../../lib/store/sessionSlice';
 import type {RootScreenProps} from '../../../navigation/types';
 import {ReportContent} from './ReportContent';
@@ -42,27 +42,23 @@ const PlainScreen = ({children}: PlainScreenProps) => {
 
 const OwnReport = ({weekStart}: OwnReportProps) => {
   const {t} = useTranslation();
-  const {currentData, error, isError, refetch} = useGetReportQuery(
+  const query = useGetReportQuery(
     {weekStart},
     {refetchOnMountOrArgChange: true},
   );
-  const {copy, isReading} = useOfflineCopy(
-    REPORT_COPY_PREFIX + weekStart,
-    currentData,
-    error,
-  );
-  const report = currentData ?? copy?.data;
+  const {
+    data: report,
+    savedAt,
+    hasFailed,
+  } = useOfflineData(REPORT_COPY_PREFIX + weekStart, query.currentData, query);
+  const {error, refetch} = query;
 
   if (report) {
     return (
-      <ReportContent
-        report={report}
-        savedAt={copy?.savedAt}
-        onRetry={refetch}
-      />
+      <ReportContent report={report} savedAt={savedAt} onRetry={refetch} />
     );
   }
-  if (!isError || isReading) {
+  if (!hasFailed) {
     return (
       <PlainScreen>
         <ReportSkeleton />

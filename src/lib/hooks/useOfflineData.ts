@@ -8,7 +8,7 @@ import {CACHE_PREFIX} from '../store/persistedState';
 import {selectStorageScope} from '../store/sessionSlice';
 import {useAppSelector} from './store';
 
-export interface OfflineCopy<Data> {
+interface OfflineCopy<Data> {
   data: Data;
   savedAt: string;
 }
@@ -40,7 +40,7 @@ export interface OfflineData<Data> {
  * A 404 deletes the copy. A null `name` disables the hook. A copy that cannot be read or written
  * counts as absent, because the server still has the original.
  */
-export const useOfflineCopy = <Data>(
+const useOfflineCopy = <Data>(
   name: string | null,
   data: Data | undefined,
   error: unknown,

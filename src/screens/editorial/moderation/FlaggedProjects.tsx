@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import FlagsIllustration from '../../../../assets/illustrations/empty_flags.svg';
 import {moderationApi} from '../../../lib/api/moderationApi';
 import {ModerationList} from './ModerationList';
-import {ReportedProjectCard} from './ReportedProjectCard';
+import {FlaggedProjectCard} from './FlaggedProjectCard';
 
-export const ReportedProjects = () => {
+export const FlaggedProjects = () => {
   const {t} = useTranslation();
   const query = moderationApi.useGetFlaggedProjectPagesInfiniteQuery(
     undefined,
@@ -15,7 +15,7 @@ export const ReportedProjects = () => {
   return (
     <ModerationList
       query={query}
-      card={ReportedProjectCard}
+      card={FlaggedProjectCard}
       getProjectId={item => item.project.id}
       emptyState={{
         illustration: FlagsIllustration,

@@ -1,7 +1,7 @@
 import {moderationApi} from '../../../lib/api/moderationApi';
 
 /** Returns the length of the whole queue, or 0 until it has loaded. */
-export const useReportedProjectCount = (): number => {
+export const useFlaggedProjectCount = (): number => {
   const {currentData} = moderationApi.useGetFlaggedProjectPagesInfiniteQuery(
     undefined,
     {refetchOnMountOrArgChange: true},

@@ -43,7 +43,7 @@ const ReasonSummary = ({reason, flagCount, notes}: FlagReasonSummary) => {
   );
 };
 
-export const ReportedProjectCard = ({
+export const FlaggedProjectCard = ({
   item: {project, flagCount, lastFlaggedAt, reasons},
   isBusy,
   onDecide,
