@@ -8,10 +8,9 @@ import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {ChipGroup} from '../../../components/ChipGroup';
-import {DiscardSheet} from '../../../components/DiscardSheet';
 import {Field, FieldError} from '../../../components/Field';
+import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
 import {
   type FlagReason,
   useCreateFlagMutation,
@@ -19,7 +18,7 @@ import {
 import {limits} from '../../../lib/api/generatedLimits';
 import {createOptionalTextSchema} from '../../../lib/domain/fieldSchemas';
 import {useErrorMessage} from '../../../lib/hooks/useErrorMessage';
-import {type SheetController, useSheet} from '../../../lib/hooks/useSheet';
+import type {SheetController} from '../../../lib/hooks/useSheet';
 import {useToast} from '../../../lib/hooks/useToast';
 
 interface FlagSheetProps {
@@ -41,9 +40,8 @@ export const FlagSheet = ({controller, projectId}: FlagSheetProps) => {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
-  const discardSheet = useSheet();
   const [createFlag, {error, isLoading}] = useCreateFlagMutation();
-  const {control, getValues, handleSubmit} = useForm({
+  const {control, handleSubmit, watch} = useForm({
     defaultValues: {note: ''},
     resolver: zodResolver(createFlagSchema(t)),
   });
@@ -57,14 +55,6 @@ export const FlagSheet = ({controller, projectId}: FlagSheetProps) => {
     }
   });
 
-  const handleDismissRequest = () => {
-    const hasNote = getValues('note').trim() !== '';
-    if (hasNote) {
-      discardSheet.open();
-    }
-    return !hasNote;
-  };
-
   const footer = (
     <>
       <FieldError message={error && getErrorMessage(error)} />
@@ -77,11 +67,11 @@ export const FlagSheet = ({controller, projectId}: FlagSheetProps) => {
   );
 
   return (
-    <Sheet
+    <FormSheet
       controller={controller}
+      hasChanges={watch('note').trim() !== ''}
       title={t('feed.flag.action')}
-      footer={footer}
-      onDismissRequest={handleDismissRequest}>
+      footer={footer}>
       <AppText color="textMuted">{t('feed.flag.message')}</AppText>
       <Field label={t('feed.flag.reason')} error={fieldState.error?.message}>
         <ChipGroup>
@@ -103,7 +93,6 @@ export const FlagSheet = ({controller, projectId}: FlagSheetProps) => {
         characterLimit={NOTE_LIMITS.maxLength}
         multiline
       />
-      <DiscardSheet controller={discardSheet} onDiscard={controller.close} />
-    </Sheet>
+    </FormSheet>
   );
 };

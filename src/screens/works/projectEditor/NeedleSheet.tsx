@@ -10,9 +10,9 @@ import {Chip} from '../../../components/Chip';
 import {ChipGroup} from '../../../components/ChipGroup';
 import {Field} from '../../../components/Field';
 import {FieldRow} from '../../../components/FieldRow';
+import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
 import {SelectField} from '../../../components/SelectField';
-import {Sheet} from '../../../components/Sheet';
 import {limits} from '../../../lib/api/generatedLimits';
 import {type Needle, NEEDLE_TYPES} from '../../../lib/domain/diary';
 import {restrictToLimits} from '../../../lib/domain/fieldSchemas';
@@ -53,8 +53,9 @@ export const NeedleSheet = ({controller, onSave}: NeedleSheetProps) => {
   );
 
   return (
-    <Sheet
+    <FormSheet
       controller={controller}
+      hasChanges={form.watch('sizeMm') !== ''}
       title={t('works.needle.add')}
       footer={<Button label={t('works.needle.save')} onPress={handleSave} />}>
       <FieldRow>
@@ -96,6 +97,6 @@ export const NeedleSheet = ({controller, onSave}: NeedleSheetProps) => {
           ))}
         </ChipGroup>
       </Field>
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -6,13 +6,12 @@ import {Keyboard} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {ChipGroup} from '../../../components/ChipGroup';
-import {DiscardSheet} from '../../../components/DiscardSheet';
 import {Field} from '../../../components/Field';
 import {FieldRow} from '../../../components/FieldRow';
+import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
-import {Sheet} from '../../../components/Sheet';
 import {type Yarn, YARN_WEIGHTS} from '../../../lib/domain/diary';
-import {type SheetController, useSheet} from '../../../lib/hooks/useSheet';
+import type {SheetController} from '../../../lib/hooks/useSheet';
 import {YarnColorFields} from './YarnColorFields';
 import {createYarnSchema, toYarnFormValues} from './yarnForm';
 import {YarnSuggestions} from './YarnSuggestions';
@@ -40,13 +39,11 @@ export const YarnSheet = ({
   onRemove,
 }: YarnSheetProps) => {
   const {t} = useTranslation();
-  const discardSheet = useSheet();
   const form = useForm({
     defaultValues: toYarnFormValues(yarn),
     resolver: zodResolver(createYarnSchema(t)),
   });
   const {control} = form;
-  const {isDirty} = form.formState;
   const weightField = useController({control, name: 'weight'}).field;
 
   const handleSave = form.handleSubmit(
@@ -54,19 +51,12 @@ export const YarnSheet = ({
     revealErrors,
   );
 
-  const handleDismissRequest = () => {
-    if (isDirty) {
-      discardSheet.open();
-    }
-    return !isDirty;
-  };
-
   return (
-    <Sheet
+    <FormSheet
       controller={controller}
+      hasChanges={form.formState.isDirty}
       title={t(yarn ? 'works.yarn.edit' : 'works.yarn.add')}
-      footer={<Button label={t('works.yarn.save')} onPress={handleSave} />}
-      onDismissRequest={handleDismissRequest}>
+      footer={<Button label={t('works.yarn.save')} onPress={handleSave} />}>
       {!yarn && <YarnSuggestions form={form} />}
       <FieldRow>
         <FormTextField
@@ -120,7 +110,6 @@ export const YarnSheet = ({
           onPress={() => controller.close(onRemove)}
         />
       )}
-      <DiscardSheet controller={discardSheet} onDiscard={controller.close} />
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -137,6 +137,16 @@ test('closing the yarn sheet with changes asks before discarding them', async ()
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('closing the needle sheet with a size asks before discarding it', async () => {
+  await renderDiary('ProjectEditor');
+  await pressButton('Add needles');
+  await fillField('Size in mm', '4');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a needle size typed as "3,75" is saved as 3.75 mm', async () => {
   const {platform} = await renderDiary('ProjectEditor');
 
