@@ -14,6 +14,7 @@ import {
   type StepFields,
   type Write,
 } from '../domain/writes';
+import {selectFailedPhotoIds} from '../store/diarySelectors';
 import {type WriteBatch, writesEnqueued} from '../store/queueSlice';
 import type {AppThunk} from '../store/types';
 import {commitAction} from './persistence';
@@ -77,21 +78,27 @@ export const createStep = (
     resolutions,
   );
 
-export const updateStep = (
-  step: Step,
-  changes: StepUpdateRequest,
-  resolutions?: Resolutions,
-): AppThunk =>
-  enqueueWrite(
-    {
-      kind: 'updateStep',
-      projectId: step.projectId,
-      stepId: step.id,
-      fields: changes,
-    },
-    resolutions,
-    step.photoIds,
-  );
+export const updateStep =
+  (
+    step: Step,
+    changes: StepUpdateRequest,
+    resolutions?: Resolutions,
+  ): AppThunk =>
+  (dispatch, getState) => {
+    // A photo of `step` that failed while its editor was open must be uploaded again.
+    const attachedPhotoIds = difference(
+      step.photoIds,
+      selectFailedPhotoIds(getState(), step.id),
+    );
+    const {projectId, id: stepId} = step;
+    return dispatch(
+      enqueueWrite(
+        {kind: 'updateStep', projectId, stepId, fields: changes},
+        resolutions,
+        attachedPhotoIds,
+      ),
+    );
+  };
 
 export const deleteStep = (step: Step): AppThunk =>
   enqueueWrite({
@@ -101,18 +108,9 @@ export const deleteStep = (step: Step): AppThunk =>
   });
 
 export const retryStepPhoto = (step: Step, photoId: string): AppThunk =>
-  updateStep(
-    step,
-    {photoIds: [...step.photoIds, photoId]},
-    {resolvedPhotoIds: [photoId]},
-  );
+  updateStep(step, {photoIds: [...step.photoIds, photoId]});
 
 export const retryPatternPhoto = (
   projectId: string,
   photoId: string,
-): AppThunk =>
-  updateProject(
-    projectId,
-    {patternPhotoId: photoId},
-    {resolvedPhotoIds: [photoId]},
-  );
+): AppThunk => updateProject(projectId, {patternPhotoId: photoId});

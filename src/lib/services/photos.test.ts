@@ -113,6 +113,20 @@ test('a retry attaches the photo to its step', async () => {
   expect(app.state.queue.failedPhotos).toEqual([]);
 });
 
+test('an edit that began before a photo failed uploads that photo again', async () => {
+  await app.setOnline(false);
+  await addStepWithFailingUpload(422);
+  const [openedStep] = app.getEntry(projectId).steps;
+  await app.setOnline(true);
+  app.restoreHandlers();
+  const photoIds = [photoId, await app.importPhoto()];
+
+  await app.store.dispatch(updateStep(openedStep, {photoIds}));
+  await advanceTime();
+
+  expect(app.diaryApi.listSteps(projectId)).toMatchObject([{photoIds}]);
+});
+
 test('deleting a step discards its failed photo', async () => {
   await addStepWithFailingUpload(422);
 

@@ -78,7 +78,10 @@ export const createRuntime = (platform: Platform) => {
       unsubscribeFromConnectivity();
       unsubscribeFromForeground();
       listeners.clearListeners();
-      store.dispatch(baseApi.util.resetApiState());
+      // Screens unmount after this function, and the reset must also clear their cache timers.
+      void Promise.resolve().then(() =>
+        store.dispatch(baseApi.util.resetApiState()),
+      );
     };
   };
 

@@ -28,7 +28,7 @@ export interface QueueState {
 /** The changes of one save, which are stored in one transaction. */
 export interface WriteBatch {
   writes: Write[];
-  /** Failed photos that the user removed, or that `writes` upload again. */
+  /** Failed photos to discard, besides those that `writes` upload again. */
   resolvedPhotoIds?: string[];
   /** The rejected write whose content `writes` replace. */
   resolvedWriteId?: string;
@@ -76,9 +76,11 @@ export const queueSlice = createSlice({
         state.rejected = state.rejected.filter(
           ({id}) => id !== resolvedWriteId,
         );
+        const queuedPhotoIds = writes.flatMap(listPhotoIds);
         state.failedPhotos = state.failedPhotos.filter(
           photo =>
             !resolvedPhotoIds.includes(photo.photoId) &&
+            !queuedPhotoIds.includes(photo.photoId) &&
             !writes.some(write => isParentDeletion(write, photo)),
         );
       },
