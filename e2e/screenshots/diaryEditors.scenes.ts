@@ -35,6 +35,7 @@ scene('Project editor errors', async ({phone, server, t, captureScreen}) => {
   await captureScreen('diary-editor-needle-error');
 
   await phone.pressButton(t('common.close'));
+  await phone.pressButton(t('common.discard.confirm'));
   await phone.pressButton(t('works.yarn.add'));
   await phone.fillField(t('works.yarn.colorHex'), 'blue');
   await phone.pressButton(t('works.yarn.save'));
