@@ -1,5 +1,5 @@
 import {Picker} from '@react-native-picker/picker';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   fillField,
@@ -25,6 +25,8 @@ const changeStatus = async status => {
     fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', status),
   );
   await pressButton('Done');
+  // The sheet covers the form until it has slid away.
+  await waitFor(() => expect(screen.queryByText('Done')).not.toBeOnTheScreen());
 };
 
 const saveAndGetFields = async platform => {
